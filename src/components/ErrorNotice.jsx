@@ -1,0 +1,6 @@
+import Notice from './Notice';
+
+/** The `errorMessage` of `useAction` or `useForm`. Renders nothing while it is null. */
+export default function ErrorNotice({ message }) {
+  return message ? <Notice tone="danger" message={message} /> : null;
+}

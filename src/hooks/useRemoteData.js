@@ -1,0 +1,61 @@
+import { useQueries } from '@tanstack/react-query';
+import { UnreachableError } from '../services/sourceErrors';
+import { useObservable } from './useObservable';
+import { useServices } from './useServices';
+
+export const REMOTE_QUERY_SCOPE = 'remote';
+
+function getStatus({ entry, error, isOnline }) {
+  if (error && !(error instanceof UnreachableError)) return 'unavailable';
+  if (error || (entry && !isOnline)) return 'offline';
+  return entry ? 'ready' : 'loading';
+}
+
+/**
+ * Returns a "source" for each resource (see `services/cache.js`):
+ * `{ data, fetchedAt, status, error, isFetching, refresh }`.
+ *
+ * Stored data is returned first, and a request follows only when it is older than `maxAgeMs`. `status` is
+ * 'loading', 'ready', 'offline' (unreachable) or 'unavailable' (unparseable). `data` keeps the stored value
+ * in both failure states, and is null when nothing is stored.
+ */
+export function useRemoteDataList(resources) {
+  const { cache, networkStatus } = useServices();
+  const isOnline = useObservable(networkStatus);
+
+  const storedQueries = useQueries({
+    queries: resources.map(({ key }) => ({
+      queryKey: ['stored', key],
+      queryFn: async ({ client }) => {
+        const entry = await cache.readEntry(key);
+        if (entry) client.setQueryData([REMOTE_QUERY_SCOPE, key], (current) => current ?? entry);
+        return true;
+      },
+      staleTime: Infinity,
+    })),
+  });
+
+  const remoteQueries = useQueries({
+    queries: resources.map((resource, index) => ({
+      queryKey: [REMOTE_QUERY_SCOPE, resource.key],
+      queryFn: () => cache.refreshResource(resource),
+      enabled: storedQueries[index].isFetched,
+      staleTime: ({ state }) =>
+        !state.error && cache.isEntryFresh(state.data, resource.maxAgeMs) ? Infinity : 0,
+    })),
+  });
+
+  return remoteQueries.map(({ data: entry, error, isFetching, refetch }) => ({
+    data: entry?.data ?? null,
+    fetchedAt: entry?.fetchedAt ?? null,
+    status: getStatus({ entry, error, isOnline }),
+    error,
+    isFetching,
+    refresh: () => refetch({ cancelRefetch: false }),
+  }));
+}
+
+/** Returns the source of one resource, or null when `resource` is null. */
+export function useRemoteData(resource) {
+  return useRemoteDataList(resource ? [resource] : [])[0] ?? null;
+}
