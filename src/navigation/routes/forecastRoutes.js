@@ -1,0 +1,3 @@
+import Screen from '../../components/Screen';
+
+export const FORECAST_ROUTES = [{ name: 'ForecastHome', title: 'Forecast', component: Screen }];

@@ -1,0 +1,3 @@
+import Screen from '../../components/Screen';
+
+export const HERD_ROUTES = [{ name: 'HerdList', title: 'Herd', component: Screen }];

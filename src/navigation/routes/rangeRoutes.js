@@ -1,0 +1,3 @@
+import Screen from '../../components/Screen';
+
+export const RANGE_ROUTES = [{ name: 'RangeHome', title: 'Range', component: Screen }];

@@ -1,0 +1,3 @@
+import Screen from '../../components/Screen';
+
+export const SETTINGS_ROUTES = [{ name: 'Settings', title: 'Settings', component: Screen }];

@@ -1,0 +1,3 @@
+export default function CalculatorShortcuts() {
+  return null;
+}
