@@ -1,0 +1,52 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform, RefreshControl } from 'react-native';
+
+/** Presses the control with `role` and the accessible `name`, once it appears. */
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function pressDialogButton(name) {
+  const button = within(await screen.findByTestId('dialog')).getByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function openTab(name) {
+  await act(async () => fireEvent.press(screen.getByLabelText(`${name} tab`)));
+}
+
+/** Replaces the text of the input labelled `label`. */
+export async function enterText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function selectOption(label, optionName) {
+  await pressButton(new RegExp(`^${label}:`));
+  await pressControl('radio', optionName);
+}
+
+export async function pickDate(label, date) {
+  await pressButton(new RegExp(`^${label}:`));
+  await enterText('Date picker', date);
+  if (Platform.OS === 'ios') await pressButton('Use this date');
+}
+
+/** Pulls down the most recently opened screen that can refresh. */
+export async function pullToRefresh() {
+  const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+  await act(async () => refreshControl.props.onRefresh());
+}
+
+/** Pops the most recently opened screen, as the native back button does. */
+export async function goBack() {
+  const nativeScreen = screen.UNSAFE_root.findAll(
+    (node) => node.type === 'RNSScreen' && node.props.onHeaderBackButtonClicked,
+  ).at(-1);
+  await act(async () => nativeScreen.props.onHeaderBackButtonClicked());
+}
