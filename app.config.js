@@ -3,6 +3,8 @@ const { version } = require('./package.json');
 
 const HEADER_COLOR = '#012B13';
 const APP_ID = 'app.rimrock.ranch';
+// Holds photos and snapshots under Documents. Installed apps depend on this name.
+const DATA_DIRECTORY_NAME = 'herd';
 
 /** `projectRoot` is this directory, or dev/ when the dev entry reuses this config. */
 module.exports = function createAppConfig({ projectRoot = __dirname }) {
@@ -34,7 +36,10 @@ module.exports = function createAppConfig({ projectRoot = __dirname }) {
       },
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
+    extra: { dataDirectoryName: DATA_DIRECTORY_NAME },
     plugins: [
+      [resolvePath('plugins/withAsyncStorageSize.js'), { sizeMb: 256 }],
+      [resolvePath('plugins/withIosBackupExclusion.js'), { directoryName: DATA_DIRECTORY_NAME }],
       '@react-native-community/datetimepicker',
       'expo-font',
       'expo-web-browser',

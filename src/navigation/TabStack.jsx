@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ErrorBoundary from '../components/ErrorBoundary';
 import IconButton from '../components/IconButton';
 import { colors, fonts } from '../constants/theme';
+import { HERD_FILE_ROUTES } from './routes/herdFileRoutes';
 import { SETTINGS_ROUTES } from './routes/settingsRoutes';
 
 const Stack = createNativeStackNavigator();
@@ -47,7 +48,7 @@ export default function TabStack({ routes }) {
 
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
-      {[...routes, ...SETTINGS_ROUTES].map(({ name, title, component }) => (
+      {[...routes, ...SETTINGS_ROUTES, ...HERD_FILE_ROUTES].map(({ name, title, component }) => (
         <Stack.Screen
           key={name}
           name={name}

@@ -2,7 +2,6 @@ import MarketsHomeScreen from '../screens/Markets/MarketsHomeScreen';
 import { AUCTION_ROUTES } from './routes/auctionRoutes';
 import { CALCULATOR_ROUTES } from './routes/calculatorRoutes';
 import { FORECAST_ROUTES } from './routes/forecastRoutes';
-import { HERD_FILE_ROUTES } from './routes/herdFileRoutes';
 import { HERD_ROUTES } from './routes/herdRoutes';
 import { HERD_WORK_ROUTES } from './routes/herdWorkRoutes';
 import { RANGE_ROUTES } from './routes/rangeRoutes';
@@ -20,5 +19,5 @@ export const TABS = [
   { name: 'Forecast', icon: 'newspaper', routes: FORECAST_ROUTES },
   { name: 'Weather', icon: 'partly-sunny', routes: WEATHER_ROUTES },
   { name: 'Range', icon: 'leaf', routes: RANGE_ROUTES },
-  { name: 'Herd', icon: 'pricetags', routes: [...HERD_ROUTES, ...HERD_WORK_ROUTES, ...HERD_FILE_ROUTES] },
+  { name: 'Herd', icon: 'pricetags', routes: [...HERD_ROUTES, ...HERD_WORK_ROUTES] },
 ];

@@ -17,7 +17,9 @@ function playHaptic(feedbackType) {
 }
 
 /** Everything that the app takes from the phone. `dataDirectoryName` is created under Documents. */
-export function createDevicePlatform({ dataDirectoryName = 'herd' } = {}) {
+export function createDevicePlatform({
+  dataDirectoryName = Constants.expoConfig.extra.dataDirectoryName,
+} = {}) {
   return {
     config: {
       appVersion: Constants.expoConfig.version,
