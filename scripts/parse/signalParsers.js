@@ -1,1 +1,12 @@
-export const SIGNAL_PARSERS = {};
+import { buildShareMonths } from '../../src/domain/signals/rancherShare';
+import { parseCutout, parseFedCash } from '../../src/services/market/datamart/datamartParsers';
+import { parseLrpArchive } from '../../src/services/market/futures/lrpParser';
+import { parsePriceSpreads } from '../../src/services/market/share/priceSpreadParser';
+import { parseJson } from '../../src/services/sourceErrors';
+
+export const SIGNAL_PARSERS = {
+  lrp: parseLrpArchive,
+  'fed-cash': (bytes) => ({ weeks: parseFedCash(parseJson(bytes.toString())) }),
+  cutout: (bytes) => ({ days: parseCutout(parseJson(bytes.toString())) }),
+  share: async (bytes) => ({ months: buildShareMonths(await parsePriceSpreads(bytes.toString())) }),
+};

@@ -1,0 +1,5 @@
+import { EMPTY_FUTURES } from '../../../domain/signals/futures';
+
+export async function loadCorn() {
+  return EMPTY_FUTURES;
+}
