@@ -1,1 +1,5 @@
-export const SIGNAL_ENDPOINTS = [];
+import { DATAMART_ENDPOINTS } from './signals/datamartEndpoints';
+import { LRP_ENDPOINTS } from './signals/lrpEndpoints';
+import { SHARE_ENDPOINTS } from './signals/shareEndpoints';
+
+export const SIGNAL_ENDPOINTS = [...SHARE_ENDPOINTS, ...LRP_ENDPOINTS, ...DATAMART_ENDPOINTS];
