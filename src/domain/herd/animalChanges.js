@@ -1,0 +1,97 @@
+import { UserFacingError } from '../errors';
+import { assertConsistentHistory, assertTagsAvailable, assertValidDam } from './animalRules';
+import { applyChange, assertDateInHerd, getAnimal, replaceEvent, reviseAnimal } from './changes';
+import { isActive, listCalves } from './records';
+import { getSaleWithdrawal } from './withdrawal';
+
+/** Returns a complete Animal. Only `tag` and `sex` are required in `input`. */
+export function createAnimal(input, { timestamp, createId }) {
+  return {
+    id: input.id ?? createId(),
+    tag: input.tag,
+    breed: input.breed ?? '',
+    sex: input.sex,
+    birthDate: input.birthDate ?? null,
+    photoUri: input.photoUri ?? null,
+    damId: input.damId ?? null,
+    notes: input.notes ?? '',
+    status: input.status ?? 'active',
+    statusDate: input.statusDate ?? null,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    treatments: [],
+    calvings: [],
+    withdrawalOverrides: [],
+  };
+}
+
+/** Adds one animal for each of the `inputs`. An input may carry an `id`, so that another can name it as dam. */
+export function addAnimals(herd, inputs, context) {
+  const change = { changedAnimals: inputs.map((input) => createAnimal(input, context)) };
+  assertTagsAvailable(herd, change.changedAnimals);
+  const nextHerd = applyChange(herd, change);
+  change.changedAnimals.forEach((animal) => assertValidDam(nextHerd, animal));
+  return change;
+}
+
+/** Returns the dam of `calf` with `fields` set on the calving that links to it, as a list of one or none. */
+function reviseBirthRecord(herd, calf, fields, context) {
+  const dam = herd.get(calf.damId);
+  const calving = dam?.calvings.find(({ calfId }) => calfId === calf.id);
+  if (!calving) return [];
+  return [reviseAnimal(dam, { calvings: replaceEvent(dam.calvings, { ...calving, ...fields }) }, context)];
+}
+
+/** Sets any of `tag`, `breed`, `sex`, `birthDate`, `damId`, `notes` and `photoUri` on one animal. */
+export function updateAnimal(herd, { animalId, fields }, context) {
+  const previous = getAnimal(herd, animalId);
+  const animal = reviseAnimal(previous, fields, context);
+  assertTagsAvailable(herd, [animal]);
+  assertValidDam(herd, animal);
+  assertConsistentHistory(herd, animal);
+
+  const birthFields =
+    animal.damId === previous.damId
+      ? { calfTag: animal.tag, ...(animal.birthDate && { date: animal.birthDate }) }
+      : { calfId: null };
+  return { changedAnimals: [animal, ...reviseBirthRecord(herd, previous, birthFields, context)] };
+}
+
+/** Deletes an animal with its treatments and calvings. Its calves, and the record of its birth, remain. */
+export function deleteAnimal(herd, { animalId }, context) {
+  const animal = getAnimal(herd, animalId);
+  const calves = listCalves(herd, animalId).map((calf) => reviseAnimal(calf, { damId: null }, context));
+  return {
+    changedAnimals: [...calves, ...reviseBirthRecord(herd, animal, { calfId: null }, context)],
+    removedIds: [animalId],
+  };
+}
+
+/**
+ * Marks active animals with the `status` 'sold' or 'dead' on `date`. A sale that `getSaleWithdrawal` warns
+ * about is refused unless the animal is in `confirmedIds`, and is then stored as an override.
+ */
+export function markAnimals(herd, { animalIds, status, date, confirmedIds = [] }, context) {
+  const confirmedIdSet = new Set(confirmedIds);
+
+  function markAnimal(animal) {
+    if (!isActive(animal)) throw new UserFacingError(`${animal.tag} is already marked ${animal.status}.`);
+    assertDateInHerd(animal, date);
+    const withdrawal = status === 'sold' && getSaleWithdrawal(animal, date);
+    if (withdrawal && !confirmedIdSet.has(animal.id)) {
+      throw new UserFacingError(`${animal.tag} is in withdrawal on that date. Confirm the sale first.`);
+    }
+    const overrides = withdrawal ? [{ saleDate: date, ...withdrawal, confirmedAt: context.timestamp }] : [];
+    const withdrawalOverrides = [...animal.withdrawalOverrides, ...overrides];
+    return reviseAnimal(animal, { status, statusDate: date, withdrawalOverrides }, context);
+  }
+
+  return { changedAnimals: animalIds.map((animalId) => markAnimal(getAnimal(herd, animalId))) };
+}
+
+/** Makes a sold or dead animal active again, unless its tag has since been given to another. */
+export function returnToHerd(herd, { animalId }, context) {
+  const animal = reviseAnimal(getAnimal(herd, animalId), { status: 'active', statusDate: null }, context);
+  assertTagsAvailable(herd, [animal]);
+  return { changedAnimals: [animal] };
+}
