@@ -1,1 +1,3 @@
-export const AUCTION_PARSERS = {};
+import { parseAuctionReport } from '../../src/services/market/auctions/auctionReport';
+
+export const AUCTION_PARSERS = { auction: (bytes) => parseAuctionReport(bytes) };

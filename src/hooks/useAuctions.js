@@ -1,3 +1,19 @@
+import { listEnabledAuctions } from '../domain/auctions/sales';
+import { useRemoteDataList } from './useRemoteData';
+import { useServices } from './useServices';
+import { useSettings } from './useSettings';
+
+/**
+ * Returns the enabled entries of AUCTIONS, each with its `source` and its recent `sales`, newest first.
+ * A sale is `{ id, auction, reportId, saleDate, reportUrl, totalHead, isPreliminary, fetchedAt, buckets }`.
+ */
 export function useAuctions() {
-  return [];
+  const { marketSource } = useServices();
+  const { settings } = useSettings();
+  const sources = useRemoteDataList(marketSource.listAuctionResources(settings));
+  return listEnabledAuctions(settings).map((auction, index) => ({
+    ...auction,
+    source: sources[index],
+    sales: sources[index].data?.sales ?? [],
+  }));
 }

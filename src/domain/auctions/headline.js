@@ -1,0 +1,56 @@
+import { greatest } from 'd3-array';
+import { countDaysBetween } from '../../utils/dates';
+import { roundTo } from '../../utils/numbers';
+import { findBucket, getFeederBucketKey, isSameBucket, isThinBucket } from './weightBuckets';
+
+const DEFAULT_BUCKET_KEY = getFeederBucketKey('steer', 550);
+const MAX_CALF_WEIGHT_LB = 700;
+// Beyond five weeks a difference shows the season rather than the market's move.
+const MAX_COMPARISON_DAYS = 35;
+
+const isFeeder = (bucket) => bucket.category === 'feeder';
+const isSteerCalf = (bucket) => bucket.class === 'steer' && bucket.bucketLowLb < MAX_CALF_WEIGHT_LB;
+const HEADLINE_PREFERENCES = [
+  (bucket) => isSameBucket(bucket, DEFAULT_BUCKET_KEY) && !isThinBucket(bucket),
+  (bucket) => isSteerCalf(bucket) && !isThinBucket(bucket),
+  (bucket) => isFeeder(bucket) && !isThinBucket(bucket),
+  isFeeder,
+  () => true,
+];
+
+function selectDefaultBucketKey({ buckets }) {
+  const isPreferred = HEADLINE_PREFERENCES.find((predicate) => buckets.some(predicate));
+  return isPreferred ? greatest(buckets.filter(isPreferred), (bucket) => bucket.head) : DEFAULT_BUCKET_KEY;
+}
+
+function findPreviousPrice(sales, saleDate, bucketKey) {
+  const sale = sales.find(
+    (earlierSale) => earlierSale.saleDate < saleDate && findBucket(earlierSale, bucketKey),
+  );
+  if (!sale || countDaysBetween(sale.saleDate, saleDate) > MAX_COMPARISON_DAYS) return null;
+  const bucket = findBucket(sale, bucketKey);
+  return { saleDate: sale.saleDate, bucket, isThin: isThinBucket(bucket) };
+}
+
+/**
+ * Returns `{ sale, bucketKey, bucket, isThin, previous, change }` for the auction's latest sale, or null
+ * without one. `bucket` is that of `myCalves`, and null when the sale lacks it; without `myCalves` it is the
+ * best-tested calf bucket. `change` is against `previous`, the same bucket at the auction's last sale with it.
+ */
+export function getHeadline({ sales }, myCalves) {
+  const [sale] = sales;
+  if (!sale) return null;
+  const bucketKey = myCalves
+    ? getFeederBucketKey(myCalves.sex, myCalves.weightLb)
+    : selectDefaultBucketKey(sale);
+  const bucket = findBucket(sale, bucketKey);
+  const previous = bucket && findPreviousPrice(sales, sale.saleDate, bucketKey);
+  return {
+    sale,
+    bucketKey,
+    bucket,
+    isThin: bucket !== null && isThinBucket(bucket),
+    previous,
+    change: previous && roundTo(bucket.weightedAvg - previous.bucket.weightedAvg, 2),
+  };
+}
