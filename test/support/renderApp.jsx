@@ -5,7 +5,7 @@ import { createServices } from '../../src/services/createServices';
 import FakeDatePicker from '../fakes/FakeDatePicker';
 import FakeDialogHost from '../fakes/FakeDialogHost';
 import { createFakePlatform } from '../fakes/fakePlatform';
-import { openTab } from './userActions';
+import { openTab, waitForTabTransition } from './userActions';
 
 /**
  * Starts the whole app on a fake `platform`, stores `settings` first, and opens `tab`.
@@ -22,6 +22,7 @@ export async function renderApp({ platform = createFakePlatform(), settings, pre
     </>,
   );
   await screen.findByLabelText('Markets tab');
+  await waitForTabTransition();
   if (tab) await openTab(tab);
   return { platform, services };
 }

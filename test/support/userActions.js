@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform, RefreshControl } from 'react-native';
+import { waitForDelay } from '../../src/utils/scheduling';
+
+const TAB_TRANSITION_MS = 60;
 
 /** Presses the control with `role` and the accessible `name`, once it appears. */
 export async function pressControl(role, name) {
@@ -16,8 +19,15 @@ export async function pressDialogButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
+/** The tab navigator updates its state on a 32 ms timer that starts when its zero-length animation ends. */
+export async function waitForTabTransition() {
+  await act(() => waitForDelay(0));
+  await act(() => waitForDelay(TAB_TRANSITION_MS));
+}
+
 export async function openTab(name) {
   await act(async () => fireEvent.press(screen.getByLabelText(`${name} tab`)));
+  await waitForTabTransition();
 }
 
 /** Replaces the text of the input labelled `label`. */

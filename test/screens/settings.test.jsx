@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+import { createFakePlatform } from '../fakes/fakePlatform';
+import { renderApp, restartApp } from '../support/renderApp';
+import {
+  enterText,
+  goBack,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  selectOption,
+} from '../support/userActions';
+
+async function openSettings(rowName, options) {
+  const context = await renderApp(options);
+  await pressButton('Settings');
+  if (rowName) await pressButton(rowName);
+  return context;
+}
+
+describe('ranch form', () => {
+  test('keeps the saved ranch after a restart', async () => {
+    const { platform } = await openSettings(/Your ranch/);
+    await enterText('Ranch name', 'Lazy K');
+    await enterText('Latitude', '45.7812');
+    await enterText('Longitude', '-110.4863');
+    await selectOption('Home county', /Beaverhead/);
+    await pressButton('Save');
+
+    await restartApp(platform);
+    await pressButton('Settings');
+    expect(screen.getByRole('button', { name: /Lazy K/ })).toHaveTextContent(
+      /Beaverhead County · 45.7812, −110.4863/,
+    );
+  });
+
+  test('rejects a positive Montana longitude', async () => {
+    await openSettings(/Your ranch/);
+    await enterText('Latitude', '45.78');
+    await enterText('Longitude', '110.48');
+    await pressButton('Save');
+    expect(screen.getByText('Longitude here is negative. Did you mean −110.48?')).toBeOnTheScreen();
+  });
+
+  test('fills the coordinates and the county from the current location', async () => {
+    const { services } = await openSettings(/Your ranch/);
+    await pressButton('Use current location');
+    await pressButton('Save');
+    expect(services.settingsStore.getSnapshot()).toMatchObject({
+      ranchLat: 45.7833,
+      ranchLon: -108.5007,
+      county: '30111',
+    });
+  });
+
+  test('suggests the county of typed coordinates', async () => {
+    await openSettings(/Your ranch/);
+    await enterText('Latitude', '45.7812');
+    await enterText('Longitude', '-110.4863');
+    await pressButton(/Use Park County/);
+    expect(screen.getByRole('button', { name: /^Home county: Park/ })).toBeOnTheScreen();
+  });
+
+  test('splits a pasted coordinate pair', async () => {
+    await openSettings(/Your ranch/);
+    await enterText('Latitude', '45.7812, -110.4863');
+    expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('-110.4863');
+  });
+
+  test('opens the system settings when location is denied', async () => {
+    const { platform } = await openSettings(/Your ranch/);
+    platform.location.setMode('denied');
+    await pressButton('Use current location');
+    await pressButton(/Location off/);
+    expect(platform.deviceEvents).toContain('systemSettingsOpened');
+  });
+
+  test('keeps the typed values when the save fails', async () => {
+    const { platform } = await openSettings(/Your ranch/);
+    await enterText('Ranch name', 'Lazy K');
+    platform.storage.failWritesAfter(0);
+    await pressButton('Save');
+    expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Ranch name')).toHaveDisplayValue('Lazy K');
+  });
+
+  test('stays open when the user declines to discard edits', async () => {
+    await openSettings(/Your ranch/);
+    await enterText('Ranch name', 'Lazy K');
+    await goBack();
+    await pressDialogButton('Keep editing');
+    expect(screen.getByLabelText('Ranch name')).toHaveDisplayValue('Lazy K');
+  });
+});
+
+test('stores the temperature units', async () => {
+  const { services } = await openSettings();
+  await pressControl('tab', '°C');
+  expect(services.settingsStore.getSnapshot().units).toBe('C');
+});
+
+test('opens a data source in the browser', async () => {
+  const { platform } = await openSettings(/Data sources/);
+  await pressControl('link', /National Weather Service/);
+  expect(platform.openedUrls).toEqual(['https://www.weather.gov']);
+});
+
+test('lists no forecast publication in a build without a feed', async () => {
+  await openSettings(/Data sources/, { platform: createFakePlatform({ config: { forecastUrl: null } }) });
+  expect(screen.queryByText('The weekly market forecast')).toBeNull();
+});

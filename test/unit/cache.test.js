@@ -1,0 +1,40 @@
+import { HOUR_MS } from '../../src/constants/durations';
+import { createCache } from '../../src/services/cache';
+import { createFakePlatform } from '../fakes/fakePlatform';
+
+const counterResource = { key: 'counter', maxAgeMs: HOUR_MS, load: async (previous) => (previous ?? 0) + 1 };
+
+async function createFilledCache() {
+  const platform = createFakePlatform();
+  const cache = createCache(platform);
+  await cache.refreshResource(counterResource);
+  return { ...platform, cache };
+}
+
+test('returns a fresh entry without loading', async () => {
+  const { cache, clock } = await createFilledCache();
+  clock.advanceTime(HOUR_MS - 1);
+  expect(await cache.getFreshData(counterResource)).toBe(1);
+});
+
+test.each([
+  ['at maxAgeMs', HOUR_MS],
+  ['after the clock is set back', -HOUR_MS],
+])('loads again %s', async (_description, durationMs) => {
+  const { cache, clock } = await createFilledCache();
+  clock.advanceTime(durationMs);
+  expect(await cache.getFreshData(counterResource)).toBe(2);
+});
+
+test('keeps the stored entry when a load fails', async () => {
+  const { cache } = await createFilledCache();
+  const failingResource = { ...counterResource, load: () => Promise.reject(new Error('load failed')) };
+  await expect(cache.refreshResource(failingResource)).rejects.toThrow('load failed');
+  expect((await cache.readEntry('counter')).data).toBe(1);
+});
+
+test('replaces a corrupt entry', async () => {
+  const { cache, storage } = await createFilledCache();
+  await storage.setItem('cache/v1/counter', '{"da');
+  expect((await cache.refreshResource(counterResource)).data).toBe(1);
+});
