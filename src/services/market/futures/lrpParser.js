@@ -1,90 +1,62 @@
 import { sort } from 'd3-array';
-import { strFromU8 } from 'fflate';
-import { isDateString, toMonthString } from '../../../utils/dates';
-import { parseNumber } from '../../../utils/numbers';
+import { addDaysToDate, isDateString, toMonthString } from '../../../utils/dates';
 import { ParseError } from '../../sourceErrors';
-import { inflateZipMember, listZipMembers } from './zipMembers';
+import { createSteerRowReader } from './lrpRowReader';
+import { inflateZipMember, listZipMembers, verifyZipMember } from './zipMembers';
 
 const RATE_MEMBER_CODE = 'A00630';
 const MAX_MEMBER_SIZE = 100 * 1024 * 1024;
-const MAX_LINE_LENGTH = 10_000;
+// Ten end dates each for fed and feeder steers.
+const FULL_QUOTE_COUNT = 20;
+// The coverage price is rounded to the cent.
+const COVERAGE_PRICE_TOLERANCE = 0.0051;
 
-const STEER_TYPES = [
-  { commodity: 'LE', commodityCode: '0802', typeCode: '820' },
-  { commodity: 'GF', commodityCode: '0801', typeCode: '810' },
-];
-const COLUMN_NAMES = {
-  commodityCode: 'Commodity Code',
-  typeCode: 'Type Code',
-  value: 'Expected Ending Value Amount',
-  endDate: 'End Date',
-  quoteDate: 'Sales Effective Date',
-};
+const expandDate = (compactDate = '') => compactDate.replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3');
 
-function findColumns(headerLine) {
-  const names = headerLine.trim().split('|');
-  return Object.fromEntries(
-    Object.entries(COLUMN_NAMES).map(([field, name]) => {
-      if (!names.includes(name)) throw new ParseError(`LRP header has no column "${name}"`);
-      return [field, names.indexOf(name)];
-    }),
+/** A row states its value and its dates twice, in different forms. Corruption breaks that agreement. */
+function isSelfConsistent(row) {
+  const quoteDate = expandDate(row.quoteDate);
+  return (
+    Math.abs(row.value * row.coverageLevel - row.coveragePrice) <= COVERAGE_PRICE_TOLERANCE &&
+    isDateString(quoteDate) &&
+    /^\d{1,2}$/.test(row.weekCount) &&
+    addDaysToDate(quoteDate, row.weekCount * 7) === expandDate(row.endDate)
   );
 }
 
-/** Calls `handleLine` for each line of `text` that contains `marker`, without splitting the other lines. */
-function visitLinesContaining(text, marker, handleLine) {
-  for (let index = text.indexOf(marker); index !== -1;) {
-    const lineEnd = text.indexOf('\n', index);
-    handleLine(text.slice(text.lastIndexOf('\n', index) + 1, lineEnd));
-    index = text.indexOf(marker, lineEnd);
-  }
+function isFullDay(rows) {
+  return (
+    rows.length === FULL_QUOTE_COUNT &&
+    new Set(rows.map((row) => row.commodity + row.endDate)).size === FULL_QUOTE_COUNT &&
+    rows.every((row) => row.quoteDate === rows[0].quoteDate && isSelfConsistent(row))
+  );
 }
 
-/** Collects one row per commodity and end date: the values repeat for each state and coverage level. */
-function createRowCollector() {
+/**
+ * Returns the distinct steer rows, which repeat for each state and coverage level. Reading stops at a full,
+ * self-consistent day. Any other result could be a symptom of corruption, so the checksum must confirm it.
+ */
+async function readSteerRows(member) {
   const rowsByKey = new Map();
-  let columns = null;
-  let partialLine = '';
+  const listRows = () => [...rowsByKey.values()];
+  const readChunk = createSteerRowReader((row) => {
+    const key = `${row.commodity}/${row.quoteDate}/${row.endDate}/${row.value}`;
+    const hasValue = Number(row.value) !== 0;
+    if (hasValue && !rowsByKey.has(key)) rowsByKey.set(key, row);
+  });
 
-  function collectRow(line, { commodity, commodityCode, typeCode }) {
-    const cells = line.split('|');
-    if (cells[columns.commodityCode] !== commodityCode || cells[columns.typeCode] !== typeCode) return;
-    const [value, endDate, quoteDate] = [
-      cells[columns.value],
-      cells[columns.endDate],
-      cells[columns.quoteDate],
-    ];
-    if (value)
-      rowsByKey.set(`${commodity}/${endDate}/${quoteDate}`, { commodity, value, endDate, quoteDate });
-  }
-
-  function addText(chunkText) {
-    const text = partialLine + chunkText;
-    const completeLines = text.slice(0, text.lastIndexOf('\n') + 1);
-    partialLine = text.slice(completeLines.length);
-    if (partialLine.length > MAX_LINE_LENGTH) throw new ParseError('LRP line exceeds MAX_LINE_LENGTH');
-    if (completeLines === '') return;
-
-    columns ??= findColumns(completeLines.slice(0, completeLines.indexOf('\n')));
-    for (const type of STEER_TYPES) {
-      visitLinesContaining(completeLines, `|${type.typeCode}|`, (line) => collectRow(line.trim(), type));
-    }
-  }
-
-  return { addText, listRows: () => [...rowsByKey.values()] };
+  await inflateZipMember(member, readChunk, () => isFullDay(listRows()));
+  if (!isFullDay(listRows())) await verifyZipMember(member);
+  return listRows();
 }
 
-function parseCompactDate(text = '') {
-  const date = text.replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3');
-  if (!isDateString(date)) throw new ParseError(`LRP date is invalid: ${text}`);
-  return date;
-}
-
-function buildQuote({ commodity, value, endDate: compactEndDate }) {
-  const endDate = parseCompactDate(compactEndDate);
-  const last = parseNumber(value);
-  if (!(last > 0)) throw new ParseError(`LRP expected ending value is invalid: ${value}`);
-  return { commodity, contractMonth: toMonthString(endDate), endDate, last };
+function buildQuote(row) {
+  const endDate = expandDate(row.endDate);
+  const last = Number(row.value);
+  if (!isDateString(endDate) || !isDateString(expandDate(row.quoteDate)) || !(last > 0)) {
+    throw new ParseError(`LRP row is invalid: ${JSON.stringify(row)}`);
+  }
+  return { commodity: row.commodity, contractMonth: toMonthString(endDate), endDate, last };
 }
 
 /**
@@ -94,17 +66,10 @@ function buildQuote({ commodity, value, endDate: compactEndDate }) {
 export async function parseLrpArchive(bytes) {
   const member = listZipMembers(bytes).find(({ name }) => name.includes(RATE_MEMBER_CODE));
   if (member?.size > MAX_MEMBER_SIZE) throw new ParseError(`${member.name} exceeds MAX_MEMBER_SIZE`);
-
-  const collector = createRowCollector();
-  if (member) {
-    // The file is ASCII, and Latin-1 decoding avoids the slow TextDecoder polyfill on Hermes.
-    await inflateZipMember(member, (chunk) => collector.addText(strFromU8(chunk, true)));
-    collector.addText('\n');
-  }
-
-  const rows = collector.listRows();
+  const rows = member ? await readSteerRows(member) : [];
   if (rows.length === 0) return { quoteDate: null, quotes: [] };
+
   const latestDate = sort(rows.map((row) => row.quoteDate)).at(-1);
   const quotes = rows.filter((row) => row.quoteDate === latestDate).map(buildQuote);
-  return { quoteDate: parseCompactDate(latestDate), quotes: sort(quotes, (quote) => quote.endDate) };
+  return { quoteDate: expandDate(latestDate), quotes: sort(quotes, (quote) => quote.endDate) };
 }

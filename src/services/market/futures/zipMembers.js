@@ -52,18 +52,20 @@ export function listZipMembers(bytes) {
 }
 
 /**
- * Inflates `member` in time slices and passes each chunk to `handleChunk`. The chunks are unverified until the
- * promise resolves: it rejects when their checksum differs from the archive's.
+ * Inflates `member` in time slices and passes each chunk to `handleChunk`, until `isDone()` or the end.
+ * The content is not verified.
  */
-export async function inflateZipMember({ name, crc, size, deflatedBytes }, handleChunk) {
+export async function inflateZipMember({ name, size, deflatedBytes }, handleChunk, isDone = () => false) {
   const yieldIfDue = createTimeSlicer();
-  // A pass-through entry is fflate's public way to compute a CRC-32.
-  const checksum = new ZipPassThrough(name);
-  checksum.ondata = (_error, chunk) => handleChunk(chunk);
-  const inflate = new Inflate((chunk, isFinal) => checksum.push(chunk, isFinal));
+  let inflatedSize = 0;
+  const inflate = new Inflate((chunk, isFinal) => {
+    inflatedSize += chunk.length;
+    if (inflatedSize > size) throw new Error(`content exceeds its size of ${size} bytes`);
+    handleChunk(chunk, isFinal);
+  });
 
   try {
-    for (let start = 0; start < deflatedBytes.length && checksum.size <= size; start += INPUT_CHUNK_SIZE) {
+    for (let start = 0; start < deflatedBytes.length && !isDone(); start += INPUT_CHUNK_SIZE) {
       const end = start + INPUT_CHUNK_SIZE;
       inflate.push(deflatedBytes.subarray(start, end), end >= deflatedBytes.length);
       await yieldIfDue();
@@ -71,7 +73,13 @@ export async function inflateZipMember({ name, crc, size, deflatedBytes }, handl
   } catch (error) {
     throw new ParseError(`Cannot read ${name}: ${error.message}`, { cause: error });
   }
-  if (checksum.size !== size || checksum.crc >>> 0 !== crc) {
-    throw new ParseError(`${name} does not match its size and checksum`);
-  }
+}
+
+/** Rejects unless the whole content of `member` matches its CRC-32, which costs as much as inflating it. */
+export async function verifyZipMember(member) {
+  // A pass-through entry is fflate's public way to compute the checksum.
+  const entry = new ZipPassThrough(member.name);
+  entry.ondata = () => {};
+  await inflateZipMember(member, (chunk, isFinal) => entry.push(chunk, isFinal));
+  if (entry.crc >>> 0 !== member.crc) throw new ParseError(`${member.name} does not match its checksum`);
 }
