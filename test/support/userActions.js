@@ -2,7 +2,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform, RefreshControl } from 'react-native';
 import { waitForDelay } from '../../src/utils/scheduling';
 
-const TAB_TRANSITION_MS = 60;
+// Each exceeds one timer of a tab change: the mocked native animation (16 ms), then the navigator's (32 ms).
+const TAB_TRANSITION_DELAYS_MS = [20, 40];
 
 /** Presses the control with `role` and the accessible `name`, once it appears. */
 export async function pressControl(role, name) {
@@ -19,10 +20,10 @@ export async function pressDialogButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
-/** The tab navigator updates its state on a 32 ms timer that starts when its zero-length animation ends. */
 export async function waitForTabTransition() {
-  await act(() => waitForDelay(0));
-  await act(() => waitForDelay(TAB_TRANSITION_MS));
+  await act(async () => {
+    for (const delayMs of TAB_TRANSITION_DELAYS_MS) await waitForDelay(delayMs);
+  });
 }
 
 export async function openTab(name) {
