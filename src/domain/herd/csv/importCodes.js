@@ -1,0 +1,46 @@
+function indexSpellings(spellingsByValue) {
+  return new Map(
+    Object.entries(spellingsByValue).flatMap(([value, spellings]) => spellings.map((text) => [text, value])),
+  );
+}
+
+const SEX_BY_LETTER = indexSpellings({ bull: ['b'], heifer: ['h'], steer: ['s'] });
+const SEX_BY_WORD = indexSpellings({
+  bull: ['bull', 'bulls', 'bul', 'bl', 'bullcalf'],
+  heifer: ['heifer', 'heifers', 'hfr', 'hfrs', 'hf', 'heif', 'hef', 'hiefer', 'heffer', 'heifercalf'],
+  steer: ['steer', 'steers', 'str', 'strs', 'st', 'steercalf'],
+  cow: ['cow', 'cows'],
+});
+const GENDER_BY_CODE = indexSpellings({ male: ['m', 'male'], female: ['f', 'female'] });
+
+const STATUS_BY_SPELLING = indexSpellings({
+  active: ['active', 'a', 'alive', 'live', 'current', 'in herd', 'on ranch', 'on hand', 'bred', 'open', 'pregnant', 'weaned'],
+  sold: ['sold', 'shipped'],
+  dead: ['dead', 'died', 'deceased', 'death'],
+  reference: ['reference', 'ref'],
+});
+
+const BLANK_PATTERN = /^(?:[-–—?]*|n\/a|#n\/a|na|none|null|unk\.?|unknown)$/i;
+
+/** Whether `text` is empty, or is what people write for a value that they do not know. */
+export function isBlankValue(text) {
+  return BLANK_PATTERN.test(text);
+}
+
+/** Reads "B", "hfr." or "Bred Heifer". Returns null unless `text` names exactly one sex. */
+export function parseSex(text) {
+  const words = text.toLowerCase().split(/[^a-z]+/).filter(Boolean);
+  if (words.length === 1 && SEX_BY_LETTER.has(words[0])) return SEX_BY_LETTER.get(words[0]);
+  const sexes = new Set(words.map((word) => SEX_BY_WORD.get(word)).filter(Boolean));
+  return sexes.size === 1 ? [...sexes][0] : null;
+}
+
+/** Returns 'male' for M, 'female' for F, and otherwise null. */
+export function parseGender(text) {
+  return GENDER_BY_CODE.get(text.toLowerCase()) ?? null;
+}
+
+/** Returns 'active', 'sold', 'dead', 'reference' or null. */
+export function parseStatus(text) {
+  return STATUS_BY_SPELLING.get(text.toLowerCase()) ?? null;
+}

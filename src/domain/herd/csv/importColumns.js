@@ -1,0 +1,89 @@
+// Headers are compared in lower case without punctuation or spaces, and with "#" and "No." read as "number".
+const combineWords = (prefixes, suffixes) =>
+  prefixes.flatMap((prefix) => suffixes.map((suffix) => prefix + suffix));
+
+const TAG_WORDS = ['tag', 'tagnumber', 'tagid', 'eartag', 'eartagnumber', 'eartagid', 'visualtag', 'visualid'];
+const IDENTIFIER_WORDS = [...TAG_WORDS, 'number', 'id', 'idnumber', ''];
+const COW_HEADERS = combineWords(['cow', 'cows'], IDENTIFIER_WORDS);
+const RECORD_ID_HEADERS = ['recordid', 'id', 'animalid'];
+
+/** What an import can read from a column, with its usual headers, the most certain first. */
+export const IMPORT_FIELDS = [
+  {
+    name: 'tag',
+    label: 'Tag',
+    headers: [
+      ...combineWords(['calf', 'calfs'], [...TAG_WORDS, 'number', 'id', 'idnumber']),
+      ...combineWords(['', 'animal', 'ranch', 'herd', 'management'], TAG_WORDS),
+      ...['vid', 'calf', 'animalnumber', 'ranchid', 'animalid', 'animal'],
+      ...combineWords(['heifer', 'bull', 'steer'], [...TAG_WORDS, 'number', 'id']),
+      ...COW_HEADERS,
+      ...['id', 'idnumber', 'number', 'tattoo'],
+    ],
+  },
+  { name: 'sex', label: 'Sex', headers: combineWords(['', 'calf', 'animal'], ['sex', 'gender', 'sexcode', 'sexofcalf']) },
+  {
+    name: 'birthDate',
+    label: 'Date of birth',
+    headers: [
+      ...combineWords(['calf', '', 'animal'], ['dateofbirth', 'dob', 'birthdate', 'birthday', 'bdate', 'bday']),
+      ...['born', 'dateborn', 'borndate', 'bornon', 'birth', 'bd', 'birthdt', 'birthyear', 'yearborn'],
+    ],
+  },
+  { name: 'breed', label: 'Breed', headers: ['calfbreed', 'breed', 'breeds', 'breedname', 'primarybreed', 'breed1'] },
+  {
+    name: 'damTag',
+    label: 'Dam’s tag',
+    headers: [...combineWords(['dam', 'dams', 'mother', 'mothers', 'mom'], IDENTIFIER_WORDS), ...COW_HEADERS],
+  },
+  { name: 'status', label: 'Status', headers: ['status', 'animalstatus', 'herdstatus', 'currentstatus'] },
+  {
+    name: 'notes',
+    label: 'Notes',
+    headers: ['notes', 'note', 'comments', 'comment', 'remarks', 'remark', 'memo', 'description'],
+  },
+  { name: 'type', label: 'Animal type', headers: ['animaltype', 'type', 'class', 'category', 'kind'] },
+  { name: 'statusDate', label: 'Status date', headers: ['statusdate', 'disposaldate'] },
+  { name: 'saleDate', label: 'Date sold', headers: ['saledate', 'datesold', 'solddate', 'dateofsale'] },
+  { name: 'deathDate', label: 'Date died', headers: ['deathdate', 'datedied', 'dateofdeath'] },
+  { name: 'recordId', label: 'Record ID', headers: RECORD_ID_HEADERS },
+  { name: 'damRecordId', label: 'Dam’s record ID', headers: ['damrecordid', 'damanimalid'] },
+];
+
+// In a calving book this is the calf's birth. In a list of cows it is not the cow's.
+const CALVING_DATE_HEADERS = ['calvingdate', 'datecalved', 'calved', 'date'];
+const KNOWN_HEADERS = new Set(IMPORT_FIELDS.flatMap((field) => field.headers));
+
+function normalizeHeader(header) {
+  return header
+    .toLowerCase()
+    .replace(/\((?!s\)).*\)/, '')
+    .replace(/#|\bno\b|\bnum\b/g, 'number')
+    .replace(/[^a-z0-9]/g, '');
+}
+
+export function isKnownHeader(header) {
+  return KNOWN_HEADERS.has(normalizeHeader(header));
+}
+
+/** Returns the column index, or null, for each name in IMPORT_FIELDS. A column serves one field at most. */
+export function detectColumnMapping(headers) {
+  const normalizedHeaders = headers.map(normalizeHeader);
+  const mapping = {};
+
+  function findUnusedColumn(candidates) {
+    const usedIndexes = Object.values(mapping);
+    const indexes = candidates.map((candidate) => normalizedHeaders.indexOf(candidate));
+    return indexes.find((index) => index >= 0 && !usedIndexes.includes(index)) ?? null;
+  }
+
+  for (const field of IMPORT_FIELDS) mapping[field.name] = findUnusedColumn(field.headers);
+  if (normalizedHeaders[mapping.tag]?.startsWith('calf')) {
+    mapping.birthDate ??= findUnusedColumn(CALVING_DATE_HEADERS);
+  }
+  // Without a column of record ids, the animals' identifiers are their tags.
+  if (mapping.recordId === null && mapping.damTag === null) {
+    return { ...mapping, damTag: mapping.damRecordId, damRecordId: null };
+  }
+  return mapping;
+}
