@@ -38,10 +38,15 @@ export function unescapeCell(cell) {
   return /^="([^"]*)"$/.exec(cell)?.[1] ?? cell;
 }
 
+/** Returns one or more `rows` as lines that continue a file which `buildCsv` started. */
+export function buildCsvLines(rows) {
+  return `${Papa.unparse(rows.map((row) => row.map(escapeCell)))}\r\n`;
+}
+
 /**
  * Returns CSV text for `rows`, each an array of strings, numbers and nulls. A string that a spreadsheet would
  * evaluate or alter (=A1, 007, 12E3, 3-12) gets a leading apostrophe. `yyyy-MM-dd` strings stay dates.
  */
 export function buildCsv(rows) {
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows.map((row) => row.map(escapeCell)))}\r\n`;
+  return BYTE_ORDER_MARK + buildCsvLines(rows);
 }

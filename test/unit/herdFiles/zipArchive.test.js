@@ -22,7 +22,8 @@ function writeArchive(entries) {
 async function readArchive(bytes) {
   const reader = createBytesReader(bytes);
   const entries = {};
-  for (const [name, entry] of await readZipDirectory(reader)) entries[name] = await readZipEntry(reader, entry);
+  for (const [name, entry] of await readZipDirectory(reader))
+    entries[name] = await readZipEntry(reader, entry);
   return entries;
 }
 

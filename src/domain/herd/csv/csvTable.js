@@ -57,7 +57,9 @@ function assertReadable(rows) {
     );
   }
   if (rows.some((row) => row.cells.length > MAX_COLUMN_COUNT)) {
-    throw new UserFacingError(`This file has over ${MAX_COLUMN_COUNT} columns. Delete the ones you do not need.`);
+    throw new UserFacingError(
+      `This file has over ${MAX_COLUMN_COUNT} columns. Delete the ones you do not need.`,
+    );
   }
 }
 
@@ -77,7 +79,9 @@ export function parseCsvTable(csvText) {
       `This file has over ${formatNumber(MAX_ROW_COUNT)} rows. Split it into smaller files.`,
     );
   }
-  const rows = rowsUnderHeader.filter((row) => !headerRow?.cells.every((cell, index) => cell === row.cells[index]));
+  const rows = rowsUnderHeader.filter(
+    (row) => !headerRow?.cells.every((cell, index) => cell === row.cells[index]),
+  );
   if (rows.length === 0) throw new UserFacingError('This file has no rows of animals. Choose another file.');
 
   const headers = headerRow?.cells ?? greatest(rows, (row) => row.cells.length).cells.map(() => '');

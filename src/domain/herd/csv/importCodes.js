@@ -14,7 +14,20 @@ const SEX_BY_WORD = indexSpellings({
 const GENDER_BY_CODE = indexSpellings({ male: ['m', 'male'], female: ['f', 'female'] });
 
 const STATUS_BY_SPELLING = indexSpellings({
-  active: ['active', 'a', 'alive', 'live', 'current', 'in herd', 'on ranch', 'on hand', 'bred', 'open', 'pregnant', 'weaned'],
+  active: [
+    'active',
+    'a',
+    'alive',
+    'live',
+    'current',
+    'in herd',
+    'on ranch',
+    'on hand',
+    'bred',
+    'open',
+    'pregnant',
+    'weaned',
+  ],
   sold: ['sold', 'shipped'],
   dead: ['dead', 'died', 'deceased', 'death'],
   reference: ['reference', 'ref'],
@@ -29,7 +42,10 @@ export function isBlankValue(text) {
 
 /** Reads "B", "hfr." or "Bred Heifer". Returns null unless `text` names exactly one sex. */
 export function parseSex(text) {
-  const words = text.toLowerCase().split(/[^a-z]+/).filter(Boolean);
+  const words = text
+    .toLowerCase()
+    .split(/[^a-z]+/)
+    .filter(Boolean);
   if (words.length === 1 && SEX_BY_LETTER.has(words[0])) return SEX_BY_LETTER.get(words[0]);
   const sexes = new Set(words.map((word) => SEX_BY_WORD.get(word)).filter(Boolean));
   return sexes.size === 1 ? [...sexes][0] : null;

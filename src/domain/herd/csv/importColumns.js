@@ -2,7 +2,16 @@
 const combineWords = (prefixes, suffixes) =>
   prefixes.flatMap((prefix) => suffixes.map((suffix) => prefix + suffix));
 
-const TAG_WORDS = ['tag', 'tagnumber', 'tagid', 'eartag', 'eartagnumber', 'eartagid', 'visualtag', 'visualid'];
+const TAG_WORDS = [
+  'tag',
+  'tagnumber',
+  'tagid',
+  'eartag',
+  'eartagnumber',
+  'eartagid',
+  'visualtag',
+  'visualid',
+];
 const IDENTIFIER_WORDS = [...TAG_WORDS, 'number', 'id', 'idnumber', ''];
 const COW_HEADERS = combineWords(['cow', 'cows'], IDENTIFIER_WORDS);
 const RECORD_ID_HEADERS = ['recordid', 'id', 'animalid'];
@@ -21,16 +30,27 @@ export const IMPORT_FIELDS = [
       ...['id', 'idnumber', 'number', 'tattoo'],
     ],
   },
-  { name: 'sex', label: 'Sex', headers: combineWords(['', 'calf', 'animal'], ['sex', 'gender', 'sexcode', 'sexofcalf']) },
+  {
+    name: 'sex',
+    label: 'Sex',
+    headers: combineWords(['', 'calf', 'animal'], ['sex', 'gender', 'sexcode', 'sexofcalf']),
+  },
   {
     name: 'birthDate',
     label: 'Date of birth',
     headers: [
-      ...combineWords(['calf', '', 'animal'], ['dateofbirth', 'dob', 'birthdate', 'birthday', 'bdate', 'bday']),
+      ...combineWords(
+        ['calf', '', 'animal'],
+        ['dateofbirth', 'dob', 'birthdate', 'birthday', 'bdate', 'bday'],
+      ),
       ...['born', 'dateborn', 'borndate', 'bornon', 'birth', 'bd', 'birthdt', 'birthyear', 'yearborn'],
     ],
   },
-  { name: 'breed', label: 'Breed', headers: ['calfbreed', 'breed', 'breeds', 'breedname', 'primarybreed', 'breed1'] },
+  {
+    name: 'breed',
+    label: 'Breed',
+    headers: ['calfbreed', 'breed', 'breeds', 'breedname', 'primarybreed', 'breed1'],
+  },
   {
     name: 'damTag',
     label: 'Dam’s tag',

@@ -1,6 +1,19 @@
 import { buildDateString } from '../../../utils/dates';
 
-const MONTH_NAMES = ['january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september', 'october', 'november', 'december'];
+const MONTH_NAMES = [
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
+];
 const EARLIEST_YEAR = 1970;
 
 const WEEKDAY_PATTERN = /^(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*[.,\s]+/;
@@ -51,7 +64,8 @@ export function parseSpreadsheetDate(text, dateOrder) {
  */
 export function isDateOrderInDoubt(texts) {
   const matches = texts.map((text) => YEAR_LAST_PATTERN.exec(stripWeekdayAndTime(text))).filter(Boolean);
-  const isOnlyValidAs = (dateOrder, dayText, text) => Number(dayText) > 12 && parseSpreadsheetDate(text, dateOrder) !== null;
+  const isOnlyValidAs = (dateOrder, dayText, text) =>
+    Number(dayText) > 12 && parseSpreadsheetDate(text, dateOrder) !== null;
   if (matches.some(([text, , second]) => isOnlyValidAs('monthFirst', second, text))) return false;
   return matches.some(([text, first]) => text.includes('.') || isOnlyValidAs('dayFirst', first, text));
 }

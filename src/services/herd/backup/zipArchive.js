@@ -49,7 +49,10 @@ export function createZipWriter(appendBytes) {
 }
 
 async function readRange(reader, offset, length) {
-  assertFormat(offset >= 0 && offset + length <= reader.size, `Range ${offset}+${length} is outside the file`);
+  assertFormat(
+    offset >= 0 && offset + length <= reader.size,
+    `Range ${offset}+${length} is outside the file`,
+  );
   return reader.readBytes(offset, length);
 }
 
@@ -91,7 +94,11 @@ export async function readZipDirectory(reader) {
     const nameOffset = offset + DIRECTORY_HEADER.size;
     const nameEnd = nameOffset + header.getUint16(28);
     const name = strFromU8(directory.subarray(nameOffset, nameEnd), true);
-    const entry = { crc: header.getUint32(16), size: header.getUint32(20), headerOffset: header.getUint32(42) };
+    const entry = {
+      crc: header.getUint32(16),
+      size: header.getUint32(20),
+      headerOffset: header.getUint32(42),
+    };
     // Overlapping entries would let a small file fill the phone.
     assertFormat(entry.headerOffset >= previousEntryEnd, `Entry ${name} overlaps the previous entry`);
     entries.set(name, entry);

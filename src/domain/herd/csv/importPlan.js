@@ -1,0 +1,96 @@
+import { rollup } from 'd3-array';
+import { isActive } from '../records';
+import { createAnimalSchema } from '../schemas';
+import { DUPLICATE_TAG_MESSAGE, getTagKey, indexActiveTags } from '../tags';
+import { findDams } from './damLinks';
+
+function getIdentityKey({ tag, birthDate }) {
+  return `${birthDate}/${getTagKey(tag)}`;
+}
+
+/** Sorts the results of `readRow` into new animals, animals that `herd` already has, and rejections. */
+function classifyRows(herd, rows, createId) {
+  const herdAnimals = new Map([...herd.values()].map((animal) => [getIdentityKey(animal), animal]));
+  const herdTags = indexActiveTags(herd);
+  const rowNumbersByIdentity = new Map();
+  const rowNumbersByActiveTag = new Map();
+  const classified = { newRows: [], existingRows: [], rejectedRows: [] };
+
+  // Two sold cows can share a tag and an unknown birth date. Their record ids tell them apart.
+  const getRowKey = (row) => `${getIdentityKey(row.fields)}/${row.recordId}`;
+
+  function findConflict(row) {
+    const tagKey = getTagKey(row.fields.tag);
+    const repeatedRowNumber = rowNumbersByIdentity.get(getRowKey(row));
+    if (repeatedRowNumber) return `The same animal as row ${repeatedRowNumber}`;
+    if (!isActive(row.fields)) return null;
+    if (herdTags.has(tagKey)) return `${DUPLICATE_TAG_MESSAGE} in your herd, with another date of birth`;
+    const ownerRowNumber = rowNumbersByActiveTag.get(tagKey);
+    return ownerRowNumber ? `${DUPLICATE_TAG_MESSAGE} in row ${ownerRowNumber}` : null;
+  }
+
+  for (const row of rows) {
+    const herdAnimal = row.fields && herdAnimals.get(getIdentityKey(row.fields));
+    const reason = herdAnimal ? null : (row.reason ?? findConflict(row));
+    if (herdAnimal) {
+      classified.existingRows.push({ ...row, animal: herdAnimal });
+    } else if (reason) {
+      classified.rejectedRows.push({ ...row, reason });
+    } else {
+      rowNumbersByIdentity.set(getRowKey(row), row.rowNumber);
+      if (isActive(row.fields)) rowNumbersByActiveTag.set(getTagKey(row.fields.tag), row.rowNumber);
+      classified.newRows.push({ ...row, animal: { ...row.fields, id: createId() } });
+    }
+  }
+  return classified;
+}
+
+function indexByRecordId(rows, getValue) {
+  return new Map(rows.filter((row) => row.recordId).map((row) => [row.recordId, getValue(row)]));
+}
+
+/** Returns each distinct question with the number of rows that wait for its answer. */
+function listQuestions(rejectedRows) {
+  const questions = rejectedRows.map((row) => row.question).filter(Boolean);
+  const countRows = (repeats) => ({ ...repeats[0], rowCount: repeats.length });
+  return [...rollup(questions, countRows, ({ key }) => key).values()];
+}
+
+/**
+ * Decides what importing `rows`, the results of `readRow`, adds to `herd`. The `animals` of the result are
+ * inputs of `addAnimals`, each with the `damTag` of its linked dam.
+ */
+export function planImport(herd, rows, { today, createId }) {
+  const { newRows, existingRows, rejectedRows } = classifyRows(herd, rows, createId);
+  const dams = findDams(
+    herd,
+    newRows,
+    indexByRecordId([...existingRows, ...newRows], (row) => row.animal),
+  );
+  const tagsByRecordId = indexByRecordId(rows, (row) => row.tag);
+  const notesSchema = createAnimalSchema(today).fields.notes;
+
+  function getUnlinkedDamTag({ animal, damTag, damRecordId }) {
+    return dams.has(animal.id) ? '' : damTag || tagsByRecordId.get(damRecordId);
+  }
+
+  /** Keeps what no field can hold in the notes, where they have room. */
+  function buildNotes(row) {
+    const damTag = getUnlinkedDamTag(row);
+    const lines = [row.animal.notes, row.birthYear && `Born ${row.birthYear}`, damTag && `Dam ${damTag}`];
+    const notes = lines.filter(Boolean).join('\n');
+    return notes === row.animal.notes || notesSchema.isValidSync(notes) ? notes : row.animal.notes;
+  }
+
+  return {
+    animals: newRows.map((row) => {
+      const dam = dams.get(row.animal.id);
+      return { ...row.animal, notes: buildNotes(row), damId: dam?.id ?? null, damTag: dam?.tag ?? null };
+    }),
+    existingCount: existingRows.length,
+    unlinkedDamCount: newRows.filter(getUnlinkedDamTag).length,
+    birthYearCount: newRows.filter((row) => row.birthYear).length,
+    rejectedRows: rejectedRows.map(({ rowNumber, tag, reason }) => ({ rowNumber, tag, reason })),
+    questions: listQuestions(rejectedRows),
+  };
+}

@@ -1,0 +1,31 @@
+// A question is `{ key, text, options }`. Its answer, the `value` of one option, is stored under `key`.
+import { SEX_LABELS, STATUS_LABELS, toOptions } from '../records';
+
+export const SEX_BY_AGE = 'byAge';
+export const SEXES_BY_GENDER = { male: ['bull', 'steer'], female: ['cow', 'heifer'] };
+
+export const DATE_ORDER_QUESTION = {
+  key: 'dateOrder',
+  text: 'Which date is 3/4 in this file?',
+  options: toOptions({ monthFirst: 'March 4', dayFirst: 'April 3' }),
+};
+
+/** `gender` is 'male', 'female', or null when `code` could mean any sex. */
+export function createSexQuestion(code, gender) {
+  const sexes = SEXES_BY_GENDER[gender] ?? Object.keys(SEX_LABELS);
+  const options = sexes.map((sex) => ({ value: sex, label: SEX_LABELS[sex] }));
+  const ageOptions = gender === 'female' ? [{ value: SEX_BY_AGE, label: 'Heifer if under 2, else cow' }] : [];
+  return {
+    key: `sex:${code.toLowerCase()}`,
+    text: code ? `What does the sex “${code}” mean?` : 'What are the animals with no sex given?',
+    options: [...options, ...ageOptions],
+  };
+}
+
+export function createStatusQuestion(code) {
+  return {
+    key: `status:${code.toLowerCase()}`,
+    text: `What does the status “${code}” mean?`,
+    options: toOptions(STATUS_LABELS),
+  };
+}

@@ -1,0 +1,160 @@
+import { countDaysBetween } from '../../../utils/dates';
+import { createAnimalSchema, createEventDateSchema } from '../schemas';
+import { isBlankValue, parseGender, parseSex, parseStatus } from './importCodes';
+import { isDateOrderInDoubt, parseSpreadsheetDate } from './importDates';
+import {
+  createSexQuestion,
+  createStatusQuestion,
+  DATE_ORDER_QUESTION,
+  SEX_BY_AGE,
+  SEXES_BY_GENDER,
+} from './importQuestions';
+
+const DATE_FIELDS = ['birthDate', 'statusDate', 'saleDate', 'deathDate'];
+const COW_AGE_DAYS = 730;
+const MAX_QUOTED_LENGTH = 30;
+const YEAR_PATTERN = /^(?:19|20)\d{2}$/;
+const SEX_CODE_PATTERN = /^(?:\d*|[a-z]{1,2})$/i;
+const SUMMARY_LABEL_PATTERN = /^(?:(?:grand |sub-?)?totals?|average|count)\b/i;
+const ROUNDED_NUMBER_PATTERN = /^\d(?:\.\d+)?E\+\d+$/;
+
+/** Rejects one row. With a `question`, the user's answer can still admit it. */
+class RowError extends Error {
+  constructor(message, question = null) {
+    super(message);
+    this.question = question;
+  }
+}
+
+function shortenText(text) {
+  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+}
+
+function validateValue(schema, value, label) {
+  try {
+    return schema.validateSync(value);
+  } catch (error) {
+    throw new RowError(`${label ? `${label}: ` : ''}${error.message}`);
+  }
+}
+
+function getAnswer({ answers }, question, reason) {
+  if (!answers[question.key]) throw new RowError(reason, question);
+  return answers[question.key];
+}
+
+function readTag(text, { fieldSchemas }) {
+  if (!text) throw new RowError('No tag');
+  if (SUMMARY_LABEL_PATTERN.test(text)) throw new RowError('A summary line, not an animal');
+  if (ROUNDED_NUMBER_PATTERN.test(text)) {
+    throw new RowError('The spreadsheet rounded this tag. Format the column as text and retype it');
+  }
+  return validateValue(fieldSchemas.tag, text.replace(/\s*\n\s*/g, ' '), 'Tag');
+}
+
+function readDate(text, schema, context) {
+  if (isBlankValue(text)) return null;
+  let date = parseSpreadsheetDate(text, 'monthFirst');
+  const dayFirstDate = context.isDateOrderInDoubt ? parseSpreadsheetDate(text, 'dayFirst') : date;
+  if (dayFirstDate !== date) {
+    const reason = `“${shortenText(text)}”: this file may put the day before the month`;
+    if (getAnswer(context, DATE_ORDER_QUESTION, reason) === 'dayFirst') date = dayFirstDate;
+  }
+  if (!date) throw new RowError(`“${shortenText(text)}” is not a date like 3/14/2026`);
+  return validateValue(schema, date);
+}
+
+/** Herd software keeps "Heifer" as the sex for life, and says "Cow" in the type. */
+function readSex(cells, birthDate, context) {
+  const sex = parseSex(cells.sex);
+  const typeSex = parseSex(cells.type);
+  if (sex) return sex === 'heifer' && typeSex === 'cow' ? 'cow' : sex;
+
+  const code = isBlankValue(cells.sex) ? '' : cells.sex;
+  const gender = parseGender(code);
+  if (typeSex && (!code || SEXES_BY_GENDER[gender]?.includes(typeSex))) return typeSex;
+
+  const reason = code ? `“${shortenText(code)}” is not cow, heifer, steer or bull` : 'No sex';
+  if (!gender && !SEX_CODE_PATTERN.test(code)) throw new RowError(reason);
+  const answer = getAnswer(context, createSexQuestion(shortenText(code), gender), reason);
+  if (answer !== SEX_BY_AGE) return answer;
+  return birthDate && countDaysBetween(birthDate, context.today) < COW_AGE_DAYS ? 'heifer' : 'cow';
+}
+
+function readStatus(cells, context) {
+  if (isBlankValue(cells.status)) {
+    if (!isBlankValue(cells.deathDate)) return 'dead';
+    return isBlankValue(cells.saleDate) ? 'active' : 'sold';
+  }
+  const code = shortenText(cells.status);
+  const status =
+    parseStatus(code) ??
+    getAnswer(context, createStatusQuestion(code), `“${code}” is not active, sold or dead`);
+  if (status === 'reference') throw new RowError('A pedigree entry (Reference), not an animal of your herd');
+  return status;
+}
+
+function readStatusDate(cells, { status, birthDate }, context) {
+  if (status === 'active') return null;
+  const text = cells.statusDate || (status === 'sold' ? cells.saleDate : cells.deathDate);
+  const date = readDate(text, context.eventDateSchema, context);
+  if (date && birthDate && date < birthDate) throw new RowError(`Marked ${status} before it was born`);
+  return date;
+}
+
+function readAnimalFields(cells, context) {
+  const { fieldSchemas } = context;
+  const tag = readTag(cells.tag, context);
+  const status = readStatus(cells, context);
+  // A year alone is kept in the notes, because any full date would be invented.
+  const birthYear = YEAR_PATTERN.test(cells.birthDate) ? cells.birthDate : null;
+  const birthDate = birthYear ? null : readDate(cells.birthDate, fieldSchemas.birthDate, context);
+  const fields = {
+    tag,
+    birthDate,
+    status,
+    statusDate: readStatusDate(cells, { status, birthDate }, context),
+    breed: cells.breed && validateValue(fieldSchemas.breed, cells.breed, 'Breed'),
+    notes: cells.notes && validateValue(fieldSchemas.notes, cells.notes, 'Notes'),
+    sex: readSex(cells, birthDate, context),
+  };
+  return {
+    fields,
+    birthYear,
+    damTag: isBlankValue(cells.damTag) ? '' : cells.damTag,
+    damRecordId: cells.damRecordId,
+  };
+}
+
+/**
+ * Returns a function that reads one row of `table`. Its result has `rowNumber`, `tag` and `recordId`, with
+ * either `{ fields, birthYear, damTag, damRecordId }` or, for a rejected row, `{ reason, question }`.
+ */
+export function createRowReader(table, { mapping, answers, today }) {
+  const getCell = (row, fieldName) => row.cells[mapping[fieldName]] ?? '';
+  const context = {
+    answers,
+    today,
+    fieldSchemas: createAnimalSchema(today).fields,
+    eventDateSchema: createEventDateSchema(today),
+    isDateOrderInDoubt: isDateOrderInDoubt(
+      DATE_FIELDS.filter((name) => mapping[name] !== null).flatMap((name) =>
+        table.rows.map((row) => getCell(row, name)),
+      ),
+    ),
+  };
+
+  return function readRow(row) {
+    const cells = Object.fromEntries(Object.keys(mapping).map((name) => [name, getCell(row, name)]));
+    const identity = { rowNumber: row.rowNumber, tag: shortenText(cells.tag), recordId: cells.recordId };
+    try {
+      if (row.cells.slice(table.headers.length).some(Boolean)) {
+        throw new RowError('More values than columns. Put text that has a comma in quotation marks');
+      }
+      return { ...identity, ...readAnimalFields(cells, context) };
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      return { ...identity, reason: error.message, question: error.question };
+    }
+  };
+}
