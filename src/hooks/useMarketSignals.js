@@ -9,8 +9,8 @@ import { useServices } from './useServices';
  * - `cattleFutures` (LE and GF, $/cwt) and `corn` (ZC, $/bu): `{ quotes, history }`. `quotes` are the latest
  *   `{ commodity, contractMonth, last, quoteTime, change, changeSince }`, and can be empty. `quoteTime` and
  *   `changeSince` are dates; `change` is null without an earlier value. `history` is for `findWeekEarlierQuote`.
- * - `fedCash`: `{ weeks: [{ weekEnding, liveAvg, dressedAvg, head }] }`. A price is null with no trade.
- * - `cutout`: `{ days: [{ date, choice, select }] }`. A price is null with no trade.
+ * - `fedCash`: `{ weeks: [{ weekEnding, liveAvg, dressedAvg, head }], reportUrl }`. A price is null with no trade.
+ * - `cutout`: `{ days: [{ date, choice, select }], reportUrl }`. A price is null with no trade.
  */
 export function useMarketSignals() {
   const { signalResources } = useServices().marketSource;

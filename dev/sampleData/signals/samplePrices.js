@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '../../../src/constants/durations';
 import { addDaysToDate, toDateString, toTime } from '../../../src/utils/dates';
 import { getSampleNoise } from '../sampleNoise';
 
-const PUBLICATION_DELAY_MS = 15 * HOUR_MS;
+export const PUBLICATION_DELAY_MS = 15 * HOUR_MS;
 
 /** A price near `basePrice` on `date`: a yearly wave, a shorter wave and daily noise that depends on `name`. */
 export function getSamplePrice(name, basePrice, date) {

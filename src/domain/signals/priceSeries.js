@@ -24,3 +24,8 @@ export function getLatestPrice(records, dateField, priceField) {
     changeSince: previous?.[dateField] ?? null,
   };
 }
+
+/** Choice minus Select, or null when either did not trade. */
+export function calculateCutoutSpread({ choice, select }) {
+  return choice === null || select === null ? null : roundTo(choice - select, 2);
+}

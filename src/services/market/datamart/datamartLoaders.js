@@ -2,6 +2,7 @@ import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
 import { differenceInWeeks } from 'date-fns/differenceInWeeks';
 import { mergeByDate } from '../../../domain/signals/priceSeries';
 import { toTime } from '../../../utils/dates';
+import { getLatestReportUrl } from '../publishedReport';
 import { parseCutout, parseFedCash } from './datamartParsers';
 
 const REPORTS_URL = 'https://mpr.datamart.ams.usda.gov/services/v1.1/reports';
@@ -9,7 +10,8 @@ const REPORTS_URL = 'https://mpr.datamart.ams.usda.gov/services/v1.1/reports';
 const OVERLAP_REPORT_COUNT = 2;
 
 const FED_CASH_REPORT = {
-  path: '2477/Detail',
+  id: 2477,
+  section: 'Detail',
   dateField: 'weekEnding',
   parseResponse: parseFedCash,
   countReportsBetween: differenceInWeeks,
@@ -19,7 +21,8 @@ const FED_CASH_REPORT = {
 };
 
 const CUTOUT_REPORT = {
-  path: '2453/Current%20Cutout%20Values',
+  id: 2453,
+  section: 'Current%20Cutout%20Values',
   dateField: 'date',
   parseResponse: parseCutout,
   countReportsBetween: differenceInBusinessDays,
@@ -35,15 +38,23 @@ function countReportsToRequest(report, storedRecords, now) {
 
 async function loadRecords({ httpClient, clock }, report, storedRecords = []) {
   const reportCount = countReportsToRequest(report, storedRecords, clock.now());
-  const response = await httpClient.getJson(`${REPORTS_URL}/${report.path}?lastReports=${reportCount}`);
+  const response = await httpClient.getJson(
+    `${REPORTS_URL}/${report.id}/${report.section}?lastReports=${reportCount}`,
+  );
   const records = [...storedRecords, ...report.parseResponse(response)];
   return mergeByDate(records, report.dateField).slice(-report.maxStoredCount);
 }
 
 export async function loadFedCash(dependencies, previousData) {
-  return { weeks: await loadRecords(dependencies, FED_CASH_REPORT, previousData?.weeks) };
+  return {
+    weeks: await loadRecords(dependencies, FED_CASH_REPORT, previousData?.weeks),
+    reportUrl: getLatestReportUrl(FED_CASH_REPORT.id),
+  };
 }
 
 export async function loadCutout(dependencies, previousData) {
-  return { days: await loadRecords(dependencies, CUTOUT_REPORT, previousData?.days) };
+  return {
+    days: await loadRecords(dependencies, CUTOUT_REPORT, previousData?.days),
+    reportUrl: getLatestReportUrl(CUTOUT_REPORT.id),
+  };
 }

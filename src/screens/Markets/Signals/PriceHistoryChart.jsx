@@ -1,0 +1,37 @@
+import AppText from '../../../components/AppText';
+import LineChart from '../../../components/charts/LineChart';
+import { seriesColors } from '../../../constants/theme';
+import { toTime } from '../../../utils/dates';
+import { formatDate, formatDateAs } from '../../../utils/formatDates';
+import { formatUsd } from '../../../utils/formatNumbers';
+import { formatOptionalPrice, formatUsdTick } from './signalText';
+
+const MAX_SHORT_RECORD_COUNT = 26;
+
+/** Charts dated `records`, with one line for each `{ label, field }` of `lines`. */
+export default function PriceHistoryChart({ title, records, dateField, lines }) {
+  if (records.length < 2) return null;
+  const isShort = records.length <= MAX_SHORT_RECORD_COUNT;
+  const series = lines.map(({ label, field }, index) => ({
+    label,
+    color: seriesColors[index],
+    hasMarkers: isShort,
+    points: records.map((record) => ({ x: toTime(record[dateField]), y: record[field] })),
+  }));
+  const describeRecord = (record) =>
+    `${formatOptionalPrice(record[lines[0].field])} on ${formatDate(record[dateField])}`;
+
+  return (
+    <>
+      <AppText variant="overline">{title}</AppText>
+      <LineChart
+        series={series}
+        summary={`${title}. ${lines[0].label} went from ${describeRecord(records[0])} to ${describeRecord(records.at(-1))}`}
+        formatX={(time) => formatDateAs(time, 'MMM d, yyyy')}
+        formatXTick={(time) => formatDateAs(time, isShort ? 'MMM d' : 'MMM ’yy')}
+        formatY={(price) => formatUsd(price)}
+        formatYTick={formatUsdTick}
+      />
+    </>
+  );
+}
