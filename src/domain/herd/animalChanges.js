@@ -1,7 +1,7 @@
 import { UserFacingError } from '../errors';
 import { assertConsistentHistory, assertTagsAvailable, assertValidDam } from './animalRules';
 import { applyChange, assertDateInHerd, getAnimal, replaceEvent, reviseAnimal } from './changes';
-import { isActive, listCalves } from './records';
+import { createHerd, isActive, listCalves } from './records';
 import { getSaleWithdrawal } from './withdrawal';
 
 /** Returns a complete Animal. Only `tag` and `sex` are required in `input`. */
@@ -87,6 +87,13 @@ export function markAnimals(herd, { animalIds, status, date, confirmedIds = [] }
   }
 
   return { changedAnimals: animalIds.map((animalId) => markAnimal(getAnimal(herd, animalId))) };
+}
+
+/** Marks one animal like `markAnimals`, replacing any sale or death that it already has. */
+export function setAnimalStatus(herd, { animalId, status, date, isConfirmed }, context) {
+  const activeAnimal = { ...getAnimal(herd, animalId), status: 'active', statusDate: null };
+  const input = { animalIds: [animalId], status, date, confirmedIds: isConfirmed ? [animalId] : [] };
+  return markAnimals(createHerd([activeAnimal]), input, context);
 }
 
 /** Makes a sold or dead animal active again, unless its tag has since been given to another. */

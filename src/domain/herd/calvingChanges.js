@@ -4,12 +4,12 @@ import { assertConsistentHistory, assertTagsAvailable } from './animalRules';
 import { assertDateInHerd, getAnimal, getEvent, replaceEvent, reviseAnimal } from './changes';
 import { isFemale } from './records';
 
-function buildCalvingFields(dam, input) {
+function buildCalvingFields(dam, input, previousDate) {
   if (!isFemale(dam)) throw new UserFacingError(`${dam.tag} is a ${dam.sex}, and cannot calve.`);
   if (dam.birthDate && input.date <= dam.birthDate) {
     throw new UserFacingError('The calving date must be after the dam’s date of birth', { field: 'date' });
   }
-  assertDateInHerd(dam, input.date);
+  if (input.date !== previousDate) assertDateInHerd(dam, input.date);
   return {
     date: input.date,
     calfTag: input.calfTag ?? '',
@@ -74,7 +74,7 @@ export function addCalving(herd, { damId, fields }, context) {
 export function updateCalving(herd, { damId, calvingId, fields }, context) {
   const dam = getAnimal(herd, damId);
   const previous = getEvent(dam.calvings, calvingId);
-  const calvingFields = buildCalvingFields(dam, fields);
+  const calvingFields = buildCalvingFields(dam, fields, previous.date);
   const calf = previous.calfId
     ? reviseCalf(herd, previous, fields, context)
     : createCalf(herd, dam, fields, context);

@@ -2,6 +2,7 @@
 
 const toText = (value) => (value === null || value === undefined ? '' : String(value));
 
+/** `photoUri` is the stored photo, which a `pickedPhoto` replaces on save. */
 export function toAnimalValues(animal = {}) {
   return {
     tag: toText(animal.tag),
@@ -10,6 +11,8 @@ export function toAnimalValues(animal = {}) {
     birthDate: animal.birthDate ?? null,
     damId: animal.damId ?? null,
     notes: toText(animal.notes),
+    photoUri: animal.photoUri ?? null,
+    pickedPhoto: null,
   };
 }
 

@@ -73,6 +73,10 @@ export function createTreatmentSchema(today) {
   return productSchema.shape({ date: createEventDateSchema(today) });
 }
 
+export function createStatusSchema(today) {
+  return object({ date: createEventDateSchema(today) });
+}
+
 /** `shouldAddCalf` is an instruction to `addCalving`, and is not stored. */
 export function createCalvingSchema(today) {
   return object({

@@ -35,9 +35,9 @@ export function addTreatments(herd, { animalIds, treatments }, context) {
 /** Replaces the fields of one treatment, and recomputes its clear dates. */
 export function updateTreatment(herd, { animalId, treatmentId, fields }, context) {
   const animal = getAnimal(herd, animalId);
-  assertDateInHerd(animal, fields.date);
-  const treatment = { ...getEvent(animal.treatments, treatmentId), ...buildTreatmentFields(fields) };
-  const treatments = replaceEvent(animal.treatments, treatment);
+  const previous = getEvent(animal.treatments, treatmentId);
+  if (fields.date !== previous.date) assertDateInHerd(animal, fields.date);
+  const treatments = replaceEvent(animal.treatments, { ...previous, ...buildTreatmentFields(fields) });
   return { changedAnimals: [reviseAnimal(animal, { treatments }, context)] };
 }
 

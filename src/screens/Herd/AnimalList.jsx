@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Divider from '../../components/Divider';
 import { colors, radii, spacing } from '../../constants/theme';
@@ -7,7 +8,8 @@ const WINDOW_SCREEN_COUNT = 5;
 
 /**
  * A virtualized card of `entries`, each with an `animal`, drawn by `renderRow(entry)`. `header` scrolls with
- * it, `emptyState` replaces it when there are none, and `bottomInset` clears a floating button.
+ * it, `emptyState` replaces it when there are none, and `bottomInset` clears a floating button. It scrolls to
+ * the top when `scrollResetKey` changes, so that the best match of a new search is in view.
  */
 export default function AnimalList({
   entries,
@@ -15,10 +17,17 @@ export default function AnimalList({
   header,
   emptyState,
   bottomInset = spacing.lg,
+  scrollResetKey,
   ...listProps
 }) {
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlatList
+      ref={listRef}
       data={entries}
       keyExtractor={({ animal }) => animal.id}
       initialNumToRender={INITIAL_ROW_COUNT}

@@ -1,0 +1,36 @@
+import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
+import { returnToHerd } from '../../../domain/herd/animalChanges';
+import { DUPLICATE_TAG_MESSAGE } from '../../../domain/herd/tags';
+import { useAction } from '../../../hooks/useAction';
+import { useServices } from '../../../hooks/useServices';
+
+export default function ReturnToHerdButton({ animal }) {
+  const { herdStore, dialogs, haptics } = useServices();
+  const { runAction, errorMessage } = useAction();
+
+  async function confirmAndReturn() {
+    const dialog = {
+      title: `Return ${animal.tag} to the herd?`,
+      message: `This removes the date it was marked ${animal.status}.`,
+      confirmLabel: 'Return',
+    };
+    if (!(await dialogs.showConfirmDialog(dialog))) return;
+    await herdStore.commitChange((herd, context) => returnToHerd(herd, { animalId: animal.id }, context));
+    haptics.playSuccess();
+  }
+
+  const hint =
+    errorMessage === DUPLICATE_TAG_MESSAGE ? 'Tap Edit and give this animal another tag first.' : null;
+  return (
+    <>
+      <Button
+        label="Return to herd"
+        icon="arrow-undo"
+        variant="outline"
+        onPress={() => runAction(confirmAndReturn)}
+      />
+      {errorMessage ? <Notice tone="danger" message={errorMessage} detail={hint} /> : null}
+    </>
+  );
+}

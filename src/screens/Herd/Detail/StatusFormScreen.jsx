@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import AppText from '../../../components/AppText';
+import { DateField } from '../../../components/forms/fields';
+import FormScreen from '../../../components/forms/FormScreen';
+import ListCard from '../../../components/ListCard';
+import { colors } from '../../../constants/theme';
+import { UserFacingError } from '../../../domain/errors';
+import { setAnimalStatus } from '../../../domain/herd/animalChanges';
+import { createStatusSchema } from '../../../domain/herd/schemas';
+import { getSaleWithdrawal, getWithdrawalLabel } from '../../../domain/herd/withdrawal';
+import { useHerd } from '../../../hooks/herd/useHerd';
+import { useToday } from '../../../hooks/useClock';
+import { useForm } from '../../../hooks/useForm';
+import { useServices } from '../../../hooks/useServices';
+import { formatDate } from '../../../utils/formatDates';
+import AnimalRow from '../AnimalRow';
+import HeaderOptions from '../HeaderOptions';
+import WithdrawalBanner from './WithdrawalBanner';
+
+function buildWithdrawalDialog({ tag }, withdrawal) {
+  const clearDate = formatDate(withdrawal.meatClearDate ?? withdrawal.milkClearDate);
+  return {
+    title: `${tag} is still in withdrawal`,
+    message: `${getWithdrawalLabel(withdrawal)} runs through ${clearDate}. Selling before it ends can leave illegal drug residue. If you go ahead, that is noted in the history.`,
+    confirmLabel: 'Sell anyway',
+    cancelLabel: 'Don’t sell',
+    isDestructive: true,
+  };
+}
+
+/** Route params: `animalId`, and `status`, which is 'sold' or 'dead'. It also corrects a recorded date. */
+export default function StatusFormScreen({ route }) {
+  const { animalId, status } = route.params;
+  const { herd, commitChange } = useHerd();
+  const { dialogs, haptics } = useServices();
+  const today = useToday();
+  const animal = herd.get(animalId);
+  const isSale = status === 'sold';
+
+  async function saveStatus({ date }) {
+    if (date === animal.statusDate) return;
+    const withdrawal = isSale && getSaleWithdrawal(animal, date);
+    if (withdrawal) {
+      haptics.playWarning();
+      const isConfirmed = await dialogs.showConfirmDialog(buildWithdrawalDialog(animal, withdrawal));
+      if (!isConfirmed) throw new UserFacingError('The sale was not recorded.');
+    }
+    const input = { animalId, status, date, isConfirmed: Boolean(withdrawal) };
+    await commitChange((latestHerd, context) => setAnimalStatus(latestHerd, input, context));
+  }
+
+  const form = useForm({
+    initialValues: { date: animal.statusDate ?? today },
+    schema: useMemo(() => createStatusSchema(today), [today]),
+    onSave: saveStatus,
+  });
+
+  return (
+    <FormScreen form={form}>
+      <HeaderOptions title={`Mark ${status}`} />
+      <ListCard>
+        <AnimalRow animal={animal} today={today} />
+      </ListCard>
+      <DateField name="date" label={isSale ? 'Sale date' : 'Date of death'} maxDate={today} />
+      {isSale ? <WithdrawalBanner animal={animal} date={form.formik.values.date} today={today} /> : null}
+      <AppText color={colors.secondaryText}>
+        {`The history stays under the ${isSale ? 'Sold' : 'Dead'} filter, and the tag is free to use again.`}
+      </AppText>
+    </FormScreen>
+  );
+}
