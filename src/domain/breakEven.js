@@ -34,6 +34,7 @@ export function calculateBreakEven({
     deathLossCost,
     revenue,
     feedCost,
+    margin,
     interestCost: margin - maxPricePerHead,
   };
 }

@@ -1,0 +1,81 @@
+import Notice from '../../../components/Notice';
+import { findLatestPrice } from '../../../domain/auctions/latestPrice';
+import { calculateBreakEven } from '../../../domain/breakEven';
+import { formatInputNumber } from '../../../domain/calculators/inputValues';
+import { useBreakEvenForm } from '../../../hooks/calculators/useBreakEvenForm';
+import { useAuctions } from '../../../hooks/useAuctions';
+import { useMarketSignals } from '../../../hooks/useMarketSignals';
+import { useSettings } from '../../../hooks/useSettings';
+import { formatUsd } from '../../../utils/formatNumbers';
+import { formatBarnDifference, NO_BARN_PRICE_TEXT } from './barnDifference';
+import BarnPriceCard from './BarnPriceCard';
+import BreakEvenBreakdown from './BreakEvenBreakdown';
+import BreakEvenFields, { BREAK_EVEN_FIELDS } from './BreakEvenFields';
+import CalculatorScreen from './CalculatorScreen';
+import PriceSensitivityCard from './PriceSensitivityCard';
+
+function buildAnswer(inputs, { maxPricePerCwt, maxPricePerHead, margin }, barnPrice) {
+  if (maxPricePerHead <= 0) {
+    return {
+      overline: 'No bid at these costs',
+      figure: '$ —',
+      details: [`Feeding loses ${formatUsd(-margin, 0)} a head`, 'before buying the calf.'],
+    };
+  }
+  return {
+    overline: 'A feedlot can pay up to',
+    figure: formatUsd(maxPricePerCwt),
+    unit: '/cwt',
+    details: [
+      `${formatUsd(maxPricePerHead)} a head at ${formatInputNumber(inputs.placementWeightLb)} lb`,
+      barnPrice
+        ? formatBarnDifference(maxPricePerCwt - barnPrice.bucket.weightedAvg, {
+            fractionDigits: 2,
+            unit: '/cwt',
+          })
+        : NO_BARN_PRICE_TEXT,
+    ],
+  };
+}
+
+/** The route's `offer`, `{ cattleClass, weightLb, pricePerCwt }`, sets the placement weight for this visit. */
+export default function BreakEvenScreen({ route }) {
+  const offer = route.params?.offer;
+  const { settings } = useSettings();
+  const auctions = useAuctions();
+  const signals = useMarketSignals();
+  const { form, windowQuotes } = useBreakEvenForm({
+    fields: BREAK_EVEN_FIELDS,
+    signals,
+    offerWeightLb: offer?.weightLb,
+  });
+
+  const { inputs } = form;
+  const result = inputs && calculateBreakEven(inputs);
+  const calves = {
+    cattleClass: offer?.cattleClass ?? settings.myCalves?.sex ?? 'steer',
+    weightLb: form.validValues.placementWeightLb,
+  };
+  const barnPrice = calves.weightLb ? findLatestPrice(auctions, calves) : null;
+
+  return (
+    <CalculatorScreen
+      form={form}
+      answer={inputs && buildAnswer(inputs, result, barnPrice)}
+      sources={[signals.cattleFutures, signals.corn, ...auctions.map((auction) => auction.source)]}
+      resetMessage="This clears the weights, prices and costs that you typed. Your saved days on feed stay."
+    >
+      {offer ? (
+        <Notice
+          icon="call"
+          message={`The offer is ${formatUsd(offer.pricePerCwt)}/cwt at ${formatInputNumber(offer.weightLb)} lb`}
+          detail="Your saved weight and days on feed are kept."
+        />
+      ) : null}
+      <BreakEvenFields form={form} windowQuotes={windowQuotes} />
+      {calves.weightLb ? <BarnPriceCard calves={calves} price={barnPrice} /> : null}
+      {inputs ? <BreakEvenBreakdown inputs={inputs} result={result} /> : null}
+      {inputs ? <PriceSensitivityCard inputs={inputs} /> : null}
+    </CalculatorScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { FormikProvider } from 'formik';
+import { useEffectEvent, useLayoutEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+import ErrorNotice from '../../../components/ErrorNotice';
+import HeaderButton from '../../../components/HeaderButton';
+import Screen from '../../../components/Screen';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useServices } from '../../../hooks/useServices';
+import { AnswerBar, AnswerCard, AnswerDetails } from './Answer';
+
+const MIN_HEIGHT_FOR_ANSWER_CARD = 640;
+
+/** Names the first input that stands between the user and the answer. */
+function buildPendingAnswer({ fields, values, errors }) {
+  const name = Object.keys(fields).find((fieldName) => errors[fieldName]);
+  const verb = values[name] ? 'Check' : 'Enter';
+  return {
+    overline: `${verb} ${fields[name].label.toLowerCase()}`,
+    figure: '$ —',
+    details: ['The answer appears as you type.', 'It needs no signal.'],
+  };
+}
+
+/**
+ * The layout of both calculators: the `answer` fixed above the scrolling inputs of `form`. `answer` is
+ * `{ overline, figure, unit, details }`, or null while an input is missing or invalid.
+ */
+export default function CalculatorScreen({ form, answer, sources, resetMessage, children }) {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const isCompact = isKeyboardVisible || isLargeText || height < MIN_HEIGHT_FOR_ANSWER_CARD;
+  const Answer = isCompact ? AnswerBar : AnswerCard;
+  const shownAnswer = answer ?? buildPendingAnswer(form);
+
+  const confirmReset = useEffectEvent(async () => {
+    const dialog = {
+      title: 'Start over?',
+      message: resetMessage,
+      confirmLabel: 'Start over',
+      isDestructive: true,
+    };
+    if (await dialogs.showConfirmDialog(dialog)) form.resetValues();
+  });
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => <HeaderButton label="Reset" onPress={() => confirmReset()} />,
+    });
+  }, [navigation]);
+
+  return (
+    <FormikProvider value={form.formik}>
+      <Screen sources={sources} header={<Answer {...shownAnswer} />}>
+        {isCompact ? <AnswerDetails details={shownAnswer.details} /> : null}
+        <ErrorNotice message={form.saveErrorMessage} />
+        {children}
+      </Screen>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,38 @@
+import AppText from '../../../components/AppText';
+import DataTable from '../../../components/DataTable';
+import Notice from '../../../components/Notice';
+import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
+import { formatBarnDifference } from './barnDifference';
+import { formatPayWeight } from './OfferBreakdown';
+
+const COLUMNS = [
+  { title: 'Sold to', isMuted: true, flex: 0.7 },
+  { title: 'Per head' },
+  { title: 'The load', isStrong: true, flex: 1.15 },
+];
+
+/** The `offer` beside the barn, from the `comparison` of `compareOfferWithBarn`. */
+export default function OfferComparison({ offer, headCount, comparison }) {
+  const { offerTotalUsd, barnPerHeadUsd, barnTotalUsd, differenceUsd } = comparison;
+  const isUnderBarn = Math.round(differenceUsd) < 0;
+  return (
+    <>
+      <DataTable
+        columns={COLUMNS}
+        rows={[
+          { key: 'offer', cells: ['Buyer', formatUsd(offer.grossPerHeadUsd), formatUsd(offerTotalUsd, 0)] },
+          { key: 'barn', cells: ['Barn', formatUsd(barnPerHeadUsd), formatUsd(barnTotalUsd, 0)] },
+        ]}
+      />
+      <Notice
+        tone={isUnderBarn ? 'warning' : 'action'}
+        icon={isUnderBarn ? 'arrow-down-circle' : 'checkmark-circle'}
+        message={`${formatBarnDifference(differenceUsd)} for the load`}
+      />
+      <AppText variant="caption">
+        Both are {formatNumber(headCount)} head at the {formatPayWeight(offer.payWeightLb)} pay weight, before
+        the buyer’s deductions and the barn’s commission and trucking.
+      </AppText>
+    </>
+  );
+}
