@@ -88,3 +88,10 @@ export function groupRangesByWeightClass(ranges) {
     ranges: classRanges,
   }));
 }
+
+/** Returns the first paragraph of `summary`, cut at a word boundary within `maxLength`. */
+export function getSummaryExcerpt(summary, maxLength) {
+  const [paragraph] = summary.split(/\r?\n/, 1);
+  if (paragraph.length <= maxLength) return paragraph;
+  return `${paragraph.slice(0, maxLength).replace(/[\s,.;:]+\S*$/, '')}…`;
+}

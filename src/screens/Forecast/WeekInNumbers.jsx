@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import ListCard from '../../components/ListCard';
+import {
+  getAuctionWeeklyChange,
+  getCutoutWeeklyChange,
+  getFedCashWeeklyChange,
+  getQuoteWeeklyChange,
+} from '../../domain/forecast/weeklyChanges';
+import { COMMODITIES } from '../../domain/signals/commodities';
+import { useSettings } from '../../hooks/useSettings';
+import { useWindowQuotes } from '../../hooks/useWindowQuotes';
+import WeeklyChangeRow from './WeeklyChangeRow';
+
+function buildAuctionRow(auction, myCalves) {
+  return {
+    title: auction.name,
+    source: auction.source,
+    getChange: () => getAuctionWeeklyChange(auction, myCalves),
+    emptyText: myCalves ? 'No price for your calves at its latest sale' : undefined,
+    route: { screen: 'AuctionSale', params: { auctionId: auction.id } },
+  };
+}
+
+function buildFuturesRow(commodity, source, selection) {
+  const { name, unit, fractionDigits } = COMMODITIES[commodity];
+  return {
+    title: name,
+    unit,
+    fractionDigits,
+    source,
+    getChange: (futures) => getQuoteWeeklyChange(futures, selection),
+    route: { screen: 'Futures', params: { commodity } },
+  };
+}
+
+/** Week-over-week changes that the app computes from its stored market data. Each row opens its screen. */
+export default function WeekInNumbers({ auctions, signals }) {
+  const navigation = useNavigation();
+  const { settings } = useSettings();
+  const { live, feeder, corn } = useWindowQuotes(signals);
+  const rows = [
+    ...auctions.map((auction) => buildAuctionRow(auction, settings.myCalves)),
+    {
+      title: 'Fed cash',
+      source: signals.fedCash,
+      getChange: getFedCashWeeklyChange,
+      route: { screen: 'FedCashCutout' },
+    },
+    {
+      title: 'Choice cutout',
+      source: signals.cutout,
+      getChange: getCutoutWeeklyChange,
+      route: { screen: 'FedCashCutout', params: { isCutoutFirst: true } },
+    },
+    buildFuturesRow('LE', signals.cattleFutures, live),
+    buildFuturesRow('GF', signals.cattleFutures, feeder),
+    buildFuturesRow('ZC', signals.corn, corn),
+  ];
+  return (
+    <ListCard title="This week in numbers">
+      {rows.map(({ route, ...row }) => (
+        <WeeklyChangeRow
+          key={row.title}
+          {...row}
+          onPress={() => navigation.navigate('MarketsTab', { ...route, initial: false })}
+        />
+      ))}
+    </ListCard>
+  );
+}
