@@ -1,5 +1,6 @@
-import { HOUR_MS } from '../../src/constants/durations';
-import { addDaysToDate, toDateString, toTime } from '../../src/utils/dates';
+import { DAY_MS, HOUR_MS } from '../../src/constants/durations';
+import { addDaysToDate, addMonthsToMonth, toDateString, toMonthString, toTime } from '../../src/utils/dates';
+import { buildArchiveListing } from '../../test/fixtures/auctionArchive';
 import { createPublishedReportEndpoints } from '../../test/fixtures/publishedReport';
 import { buildSampleSalePdf } from './sampleSales';
 
@@ -30,7 +31,7 @@ function findLatestSale(reportId, time) {
   return { reportId, saleDate, startDate, size, publishedAt: toTime(saleDate) + publishDelayMs };
 }
 
-export const AUCTION_ENDPOINTS = Object.entries(SCHEDULES_BY_REPORT_ID).flatMap(([id, { source }]) =>
+const LATEST_REPORT_ENDPOINTS = Object.entries(SCHEDULES_BY_REPORT_ID).flatMap(([id, { source }]) =>
   createPublishedReportEndpoints({
     source,
     reportIds: [id],
@@ -41,3 +42,31 @@ export const AUCTION_ENDPOINTS = Object.entries(SCHEDULES_BY_REPORT_ID).flatMap(
     buildPdf: (reportId, now) => buildSampleSalePdf(findLatestSale(reportId, now)),
   }),
 );
+
+function listSalesInMonth(reportId, month, now) {
+  const sales = [];
+  let sale = findLatestSale(reportId, Math.min(now, toTime(addMonthsToMonth(month, 2))));
+  while (sale.saleDate >= month) {
+    if (toMonthString(sale.saleDate) === month) sales.push(sale);
+    sale = findLatestSale(reportId, sale.publishedAt - DAY_MS);
+  }
+  return sales;
+}
+
+const ID_GROUP = `(${Object.keys(SCHEDULES_BY_REPORT_ID).join('|')})`;
+const ARCHIVE_ENDPOINTS = [
+  {
+    source: 'auctionArchive',
+    pattern: new RegExp(`/get_previous_release/${ID_GROUP}\\?type=month&month=(\\d+)&year=(\\d+)$`),
+    respond: ({ match: [, id, month, year], now }) =>
+      buildArchiveListing(listSalesInMonth(Number(id), `${year}-${month.padStart(2, '0')}`, now)),
+  },
+  {
+    source: 'auctionArchive',
+    pattern: new RegExp(`/filerepo/sites/default/files/${ID_GROUP}/([\\d-]+)/`),
+    respond: ({ match: [, id, saleDate] }) =>
+      buildSampleSalePdf(findLatestSale(Number(id), toTime(addDaysToDate(saleDate, 4)))),
+  },
+];
+
+export const AUCTION_ENDPOINTS = [...LATEST_REPORT_ENDPOINTS, ...ARCHIVE_ENDPOINTS];

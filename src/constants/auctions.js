@@ -1,3 +1,5 @@
+import { HOUR_MS } from './durations';
+
 /**
  * `reports` are USDA Market News report ids; a barn with two sale days has two, told apart by `day`.
  * A summary adds up one week of a state's barns.
@@ -75,3 +77,9 @@ export const CATTLE_CLASS_NAMES = { steer: 'Steers', heifer: 'Heifers', bull: 'B
 export const BUCKET_WIDTH_LB = 50;
 export const THIN_BUCKET_HEAD = 20;
 export const SALE_RETENTION_MONTHS = 24;
+export const AUCTION_MAX_AGE_MS = 6 * HOUR_MS;
+/** Beyond five weeks, a difference between two sales shows the season rather than the market's move. */
+export const MAX_COMPARISON_DAYS = 35;
+/** Each barn sells at least once a week, and each report once a week at most. */
+export const SALE_WEEK_DAYS = 7;
+export const ARCHIVE_ORIGIN = 'https://mymarketnews.ams.usda.gov';

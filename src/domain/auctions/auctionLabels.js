@@ -1,5 +1,6 @@
 import { BUCKET_WIDTH_LB, CATTLE_CLASS_NAMES } from '../../constants/auctions';
 import { formatDate, formatWeekdayDate } from '../../utils/formatDates';
+import { formatNumber, formatUsd } from '../../utils/formatNumbers';
 
 /** "550–599" */
 export function formatBucketWeights({ bucketLowLb }) {
@@ -20,4 +21,24 @@ export function formatBucketLabel(bucket) {
 /** "Wed, Oct 21" for a sale, and "Week ending Oct 17" for a weekly summary. */
 export function formatSalePeriod({ saleDate, isSummary }, today) {
   return isSummary ? `Week ending ${formatDate(saleDate, today)}` : formatWeekdayDate(saleDate, today);
+}
+
+/** "Wed, Oct 21 · 3,412 head" */
+export function formatSaleSummary({ isSummary }, { saleDate, totalHead }, today) {
+  return `${formatSalePeriod({ saleDate, isSummary }, today)} · ${formatNumber(totalHead)} head`;
+}
+
+/** "$428.10/cwt on 517 head" */
+export function formatPriceBasis({ weightedAvg, head }) {
+  return `${formatUsd(weightedAvg)}/cwt on ${formatNumber(head)} head`;
+}
+
+/** "405–441", or one number when both ends read the same. */
+export function formatPriceRange({ priceLow, priceHigh }, fractionDigits) {
+  const [low, high] = [priceLow, priceHigh].map((price) => formatNumber(price, fractionDigits));
+  return low === high ? low : `${low}–${high}`;
+}
+
+export function formatThinWarning({ head }) {
+  return `Thin market: only ${head} head at this weight`;
 }

@@ -1,12 +1,11 @@
 import { greatest } from 'd3-array';
+import { MAX_COMPARISON_DAYS } from '../../constants/auctions';
 import { countDaysBetween } from '../../utils/dates';
 import { roundTo } from '../../utils/numbers';
 import { findBucket, getFeederBucketKey, isSameBucket, isThinBucket } from './weightBuckets';
 
 const DEFAULT_BUCKET_KEY = getFeederBucketKey('steer', 550);
 const MAX_CALF_WEIGHT_LB = 700;
-// Beyond five weeks a difference shows the season rather than the market's move.
-const MAX_COMPARISON_DAYS = 35;
 
 const isFeeder = (bucket) => bucket.category === 'feeder';
 const isSteerCalf = (bucket) => bucket.class === 'steer' && bucket.bucketLowLb < MAX_CALF_WEIGHT_LB;

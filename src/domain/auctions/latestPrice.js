@@ -1,9 +1,7 @@
 import { descending, max, sort } from 'd3-array';
+import { SALE_WEEK_DAYS } from '../../constants/auctions';
 import { countDaysBetween } from '../../utils/dates';
 import { findBucket, getFeederBucketKey, isThinBucket } from './weightBuckets';
-
-// Each barn sells at least once a week, so an older sale is not the current market.
-const SALE_WEEK_DAYS = 7;
 
 /**
  * Returns the feeder price of `cattleClass` at `weightLb` from the newest single-barn sale that has it, or

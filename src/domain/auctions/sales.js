@@ -1,4 +1,4 @@
-import { descending, min, sort } from 'd3-array';
+import { descending, min, range, sort } from 'd3-array';
 import { AUCTIONS, SALE_RETENTION_MONTHS } from '../../constants/auctions';
 import { addMonthsToMonth, toMonthString } from '../../utils/dates';
 
@@ -33,4 +33,15 @@ export function mergeSale(sales, sale, today) {
   const lastMonth = toMonthString(min([today, mergedSales[0].saleDate]));
   const firstMonth = addMonthsToMonth(lastMonth, -SALE_RETENTION_MONTHS);
   return mergedSales.filter(({ saleDate }) => saleDate >= firstMonth).slice(0, MAX_SALE_COUNT);
+}
+
+/** Returns the last `monthCount` months through that of `today`, newest first. */
+export function listRecentMonths(today, monthCount) {
+  return range(monthCount).map((index) => addMonthsToMonth(toMonthString(today), -index));
+}
+
+/** Returns the `archivedSales` that are not among `storedSales`. */
+export function listMissingSales(archivedSales, storedSales) {
+  const storedIds = new Set(storedSales.map(({ id }) => id));
+  return archivedSales.filter(({ id }) => !storedIds.has(id));
 }

@@ -2,6 +2,7 @@ import Screen from '../../components/Screen';
 import { useAuctions } from '../../hooks/useAuctions';
 import { useMarketSignals } from '../../hooks/useMarketSignals';
 import AuctionCards from './Auctions/AuctionCards';
+import ExtraAuctionCards from './Auctions/ExtraAuctionCards';
 import CalculatorShortcuts from './Calculators/CalculatorShortcuts';
 import SignalTiles from './Signals/SignalTiles';
 
@@ -13,6 +14,7 @@ export default function MarketsHomeScreen() {
       <AuctionCards auctions={auctions} />
       <CalculatorShortcuts />
       <SignalTiles signals={signals} />
+      <ExtraAuctionCards auctions={auctions} />
     </Screen>
   );
 }

@@ -5,10 +5,9 @@ import { decodeHexString } from './pdfSyntax';
 const WIN_ANSI_FIRST_CODE = 0x80;
 const WIN_ANSI_CHARACTERS = '€•‚ƒ„…†‡ˆ‰Š‹Œ•Ž••‘’“”•–—˜™š›œ•žŸ';
 const MAX_MAPPING_COUNT = 4096;
-const MAPPING_PATTERNS = {
-  char: /<(?<first>\w{4})>\s*<(?<target>\w{4,32})>/g,
-  range: /<(?<first>\w{4})>\s*<(?<last>\w{4})>\s*<(?<target>\w{4,32})>/g,
-};
+// Groups: the first code, the last code and the target. A single character has an empty last code.
+const CHARACTER_PATTERN = /<(\w{4})>()\s*<(\w{4,32})>/g;
+const RANGE_PATTERN = /<(\w{4})>\s*<(\w{4})>\s*<(\w{4,32})>/g;
 
 function decodeWinAnsi(codes) {
   return codes.replace(
@@ -24,10 +23,10 @@ function parseUnicodeMap(mapText) {
     .slice(1)
     .flatMap((section) => {
       if (section.includes('[')) throw new ParseError('ToUnicode ranges with arrays are not supported');
-      const pattern = section.startsWith('char') ? MAPPING_PATTERNS.char : MAPPING_PATTERNS.range;
-      return [...section.matchAll(pattern)].map(({ groups: { first, last = first, target } }) => ({
+      const pattern = section.startsWith('char') ? CHARACTER_PATTERN : RANGE_PATTERN;
+      return [...section.matchAll(pattern)].map(([, first, last, target]) => ({
         firstCode: parseInt(first, 16),
-        lastCode: parseInt(last, 16),
+        lastCode: parseInt(last || first, 16),
         target: decodeHexString(target, 4),
       }));
     });

@@ -4,13 +4,11 @@ import { parseUsDate } from '../../../utils/dates';
 import { parseNumber } from '../../../utils/numbers';
 import { extractPdfLines } from '../../pdf/pdfText';
 import { ParseError } from '../../sourceErrors';
-import { isSectionHeading, parseLots } from './auctionTables';
+import { isReceiptsLine, isSectionStart, parseLots } from './auctionTables';
 
 const TITLE_PATTERN = /^Livestock Weighted Average Report for\s+(?:[\d/]+\s*-\s*)?(\d+\/\d+\/\d+)(.*)$/;
 const REPORT_LINK_PATTERN = /viewReport\/(\d+)/;
-const RECEIPTS_PATTERN = /^(?:Total Receipts|(?:Feeder|Slaughter|Replacement) [\w/ &]+):$/;
 const CATTLE_RECEIPTS_PATTERN = /^(?:Feeder|Slaughter|Replacement) Cattle:$/;
-const CLOSING_NOTES_PATTERN = /^(?:Please Note|Explanatory Notes):/;
 
 /** Removes each page's header, which repeats `headerLines`, and its footer, which starts with "Source:". */
 function removePageMargins(lines, headerLines) {
@@ -46,7 +44,7 @@ function parseComments(lines) {
     .map((cells) => cells.join(' '))
     .join(' ')
     .replace(/\s+/g, ' ')
-    .split(/ (?=Compared to (?:last|the|two)|Supply included:)/)
+    .split(/(?<!:) (?=Compared (?:to|with) last|Supply included:)/)
     .filter(Boolean);
 }
 
@@ -67,16 +65,13 @@ export function parseAuctionReport(bytes, reportId) {
   if (!saleDate) throw new ParseError(`Invalid sale date "${dateText}"`);
 
   const lines = removePageMargins(allLines.slice(titleIndex + 1), allLines.slice(0, titleIndex));
-  const summaryEnd = lines.findIndex(
-    (cells) => isSectionHeading(cells) || CLOSING_NOTES_PATTERN.test(cells[0]),
-  );
+  const summaryEnd = lines.findIndex(isSectionStart);
   const summaryLines = summaryEnd === -1 ? lines : lines.slice(0, summaryEnd);
-  const isReceiptsLine = ([label]) => RECEIPTS_PATTERN.test(label);
   const lots = parseLots(lines);
   return {
     saleDate,
     isPreliminary: /preliminary/i.test(status),
-    totalHead: parseTotalHead(summaryLines.filter(isReceiptsLine)),
+    totalHead: parseTotalHead(lines.filter(isReceiptsLine)),
     buckets: buildWeightBuckets(lots),
     lots,
     comments: parseComments(summaryLines.slice(summaryLines.findLastIndex(isReceiptsLine) + 1)),

@@ -1,11 +1,11 @@
-import { HOUR_MS } from '../../../constants/durations';
+import { AUCTION_MAX_AGE_MS } from '../../../constants/auctions';
 import { listEnabledAuctions } from '../../../domain/auctions/sales';
 import { ParseError, UnreachableError } from '../../sourceErrors';
 import { fetchReportIfChanged, getLatestReportUrl } from '../publishedReport';
+import { createAuctionArchive } from './auctionArchive';
 import { parseAuctionReport } from './auctionReport';
 import { createSaleStore } from './saleStore';
 
-const MAX_AGE_MS = 6 * HOUR_MS;
 // Markets home reads only these sales at startup. They cover a month at two sales a week.
 const RECENT_SALE_COUNT = 10;
 
@@ -57,7 +57,7 @@ export function createAuctionSource({ httpClient, cache, clock }) {
   function getAuctionResource(auction) {
     return {
       key: `auctions/${auction.id}`,
-      maxAgeMs: MAX_AGE_MS,
+      maxAgeMs: AUCTION_MAX_AGE_MS,
       load: (previousData) => loadAuction(auction, previousData),
     };
   }
@@ -66,5 +66,7 @@ export function createAuctionSource({ httpClient, cache, clock }) {
     listAuctionResources: (settings) => listEnabledAuctions(settings).map(getAuctionResource),
     readSales: saleStore.readSales,
     readSaleDetail: saleStore.readSaleDetail,
+    subscribeToSales: saleStore.subscribeToSales,
+    ...createAuctionArchive({ httpClient, saleStore, clock }),
   };
 }

@@ -14,7 +14,10 @@ const PRICE = String.raw`([\d,]+\.\d\d)`;
 const ROW_PATTERN = new RegExp(
   String.raw`^(?:([\d,]+)\t)?${WEIGHT}(?: ?- ?${WEIGHT})?\t${WEIGHT}\t${PRICE}(?: ?- ?${PRICE})?\t${PRICE}(?:\t(.*))?$`,
 );
-const NUMERIC_CELL_PATTERN = /^[\d,. -]+$/;
+// A line with a cell of digits or with a price is a row, however damaged. Wrapped notes have neither.
+const ROW_HINT_PATTERN = /(?:^|\t)[\d,. -]+(?:\t|$)|\d\.\d\d/;
+const RECEIPTS_PATTERN = /^(?:Total Receipts|(?:Feeder|Slaughter|Replacement) [\w/ &]+):$/;
+const CLOSING_NOTES_PATTERN = /^(?:Please Note|Explanatory Notes):/;
 const DRESSING_PATTERN = /^(?:Very )?(?:Low|Average|High)$/;
 
 /** A cell of the "Dressing" column gets its name; the remaining cells are the reporter's note. */
@@ -26,8 +29,11 @@ function buildNote(cells, category) {
 function parseLot(cells, table) {
   const match = ROW_PATTERN.exec(cells.join('\t'));
   const numbers = match?.slice(1, 8).map((text) => text && parseNumber(text)) ?? [];
-  const [head = 0, , , avgWeightLb, priceLow, priceHigh = priceLow, avgPrice] = numbers;
-  if (!(avgWeightLb > 0 && avgPrice > 0) || numbers.some(Number.isNaN)) {
+  const [head = 0, weightLow, weightHigh = weightLow, avgWeightLb, priceLow, priceHigh = priceLow, avgPrice] =
+    numbers;
+  // Without this check, a row that lost a weight cell would pass as a row without a head count.
+  const hasAlignedCells = head > 0 || (weightLow <= avgWeightLb && avgWeightLb <= weightHigh);
+  if (!(avgWeightLb > 0 && avgPrice > 0 && hasAlignedCells) || numbers.some(Number.isNaN)) {
     throw new ParseError(
       `Unreadable row in the ${table.category} ${table.class} table: "${cells.join(' | ')}"`,
     );
@@ -43,8 +49,13 @@ function findUsedTable(section, [, className, grade = '', priceUnit]) {
     : null;
 }
 
-export function isSectionHeading(cells) {
-  return cells.length === 1 && SECTION_PATTERN.test(cells[0]);
+/** True for a section heading and for the notes that close the report. */
+export function isSectionStart(cells) {
+  return (cells.length === 1 && SECTION_PATTERN.test(cells[0])) || CLOSING_NOTES_PATTERN.test(cells[0]);
+}
+
+export function isReceiptsLine([label]) {
+  return RECEIPTS_PATTERN.test(label);
 }
 
 /** Returns the lots of the used tables in `lines`, from which page headers and footers have been removed. */
@@ -56,12 +67,12 @@ export function parseLots(lines) {
   for (const cells of lines) {
     const text = cells.join(' ');
     const heading = text.includes('(Per ') && TABLE_HEADING_PATTERN.exec(text.replace(/\s+/g, ' '));
-    if (isSectionHeading(cells)) {
+    if (isSectionStart(cells) || isReceiptsLine(cells)) {
       section = USED_SECTIONS[text];
       table = null;
     } else if (heading) {
       table = findUsedTable(section, heading);
-    } else if (cells.some((cell) => NUMERIC_CELL_PATTERN.test(cell)) && table) {
+    } else if (table && ROW_HINT_PATTERN.test(cells.join('\t'))) {
       lots.push(parseLot(cells, table));
     } else if (section && text.includes('(Per ')) {
       throw new ParseError(`Unreadable table heading: "${text}"`);

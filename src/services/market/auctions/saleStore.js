@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { getSaleId, mergeSale } from '../../../domain/auctions/sales';
 import { toDateString } from '../../../utils/dates';
+import { createObservable } from '../../observable';
 
 const getHistoryKey = (auctionId) => `auctions/${auctionId}/history`;
 const getDetailKey = (saleId) => `auctions/sales/${saleId}`;
@@ -8,6 +9,7 @@ const getDetailKey = (saleId) => `auctions/sales/${saleId}`;
 /** Accumulates sales: one key for each auction's sales and buckets, and one for each sale's lots and comments. */
 export function createSaleStore({ cache, clock }) {
   const enqueue = pLimit(1);
+  const lastSavedSale = createObservable(null);
 
   /** Resolves to the stored sales of an auction, newest first. */
   async function readSales(auctionId) {
@@ -19,7 +21,7 @@ export function createSaleStore({ cache, clock }) {
     return (await cache.readEntry(getDetailKey(saleId)))?.data ?? null;
   }
 
-  /** Stores a parsed `report`. The detail is written first, so that a listed sale always has one. */
+  /** Resolves to the sale of a parsed `report`. Its detail is written first, so a listed sale always has one. */
   function saveSale({ auctionId, reportId, reportUrl, report }) {
     const { lots, comments, ...summary } = report;
     const fields = { auction: auctionId, reportId, reportUrl, fetchedAt: clock.now(), ...summary };
@@ -33,8 +35,10 @@ export function createSaleStore({ cache, clock }) {
       const keptIds = new Set(sales.map(({ id }) => id));
       const expiredSales = [sale, ...storedSales].filter(({ id }) => !keptIds.has(id));
       if (expiredSales.length > 0) await cache.removeEntries(expiredSales.map(({ id }) => getDetailKey(id)));
+      lastSavedSale.setValue(sale);
+      return sale;
     });
   }
 
-  return { readSales, readSaleDetail, saveSale };
+  return { readSales, readSaleDetail, saveSale, subscribeToSales: lastSavedSale.subscribe };
 }

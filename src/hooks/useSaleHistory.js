@@ -1,0 +1,41 @@
+import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useServices } from './useServices';
+
+const QUERY_SCOPE = 'storedSales';
+// Two years of sales are large, so they stay in memory only while a screen shows them.
+const STORED_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0, structuralSharing: false };
+
+function useReloadOnSavedSale() {
+  const { marketSource } = useServices();
+  const queryClient = useQueryClient();
+  useEffect(
+    () => marketSource.subscribeToSales(() => queryClient.invalidateQueries({ queryKey: [QUERY_SCOPE] })),
+    [marketSource, queryClient],
+  );
+}
+
+/** Returns `auctions` from `useAuctions` with all their stored `sales`, and the recent ones until those are read. */
+export function useSaleHistory(auctions) {
+  const { marketSource } = useServices();
+  useReloadOnSavedSale();
+  const queries = useQueries({
+    queries: auctions.map(({ id }) => ({
+      queryKey: [QUERY_SCOPE, 'history', id],
+      queryFn: () => marketSource.readSales(id),
+      ...STORED_QUERY_OPTIONS,
+    })),
+  });
+  return auctions.map((auction, index) => ({ ...auction, sales: queries[index].data ?? auction.sales }));
+}
+
+/** Returns `{ lots, comments }` of a sale, undefined while it is read, and null when it cannot be read. */
+export function useSaleDetail({ id, fetchedAt }) {
+  const { marketSource } = useServices();
+  const { data, isError } = useQuery({
+    queryKey: ['saleDetail', id, fetchedAt],
+    queryFn: () => marketSource.readSaleDetail(id),
+    ...STORED_QUERY_OPTIONS,
+  });
+  return isError ? null : data;
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Figure from '../../../components/Figure';
+import Icon from '../../../components/Icon';
+import IconCircle from '../../../components/IconCircle';
+import Row from '../../../components/Row';
+import { colors, spacing } from '../../../constants/theme';
+import {
+  formatBucketLabel,
+  formatSaleSummary,
+  formatThinWarning,
+} from '../../../domain/auctions/auctionLabels';
+import { getHeadline } from '../../../domain/auctions/headline';
+import { findFailedReport, getSaleCheckTime } from '../../../domain/auctions/reportStatus';
+import { useCurrentTime, useToday } from '../../../hooks/useClock';
+import { formatElapsedTime } from '../../../utils/formatDates';
+import { formatUsd } from '../../../utils/formatNumbers';
+import HeadlineChange from './HeadlineChange';
+import WarningText from './WarningText';
+
+function HeadlinePrice({ headline }) {
+  const { bucket, bucketKey, isThin } = headline;
+  if (!bucket) {
+    return <AppText color={colors.secondaryText}>No {formatBucketLabel(bucketKey)} in this sale</AppText>;
+  }
+  return (
+    <>
+      <Row isSpread isWrapping>
+        <View style={styles.price}>
+          <Figure value={formatUsd(bucket.weightedAvg)} unit={`/cwt · ${formatBucketLabel(bucket)}`} />
+        </View>
+        <HeadlineChange headline={headline} />
+      </Row>
+      {isThin ? <WarningText>{formatThinWarning(bucket)}</WarningText> : null}
+    </>
+  );
+}
+
+export default function AuctionCard({ auction, reportStates, myCalves }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const currentTime = useCurrentTime();
+  const headline = getHeadline(auction, myCalves);
+  const failedReport = findFailedReport(auction, reportStates);
+
+  return (
+    <Card onPress={() => navigation.navigate('AuctionSale', { auctionId: auction.id })}>
+      <Row gap={spacing.md}>
+        <IconCircle name="pricetag" />
+        <View style={styles.text}>
+          <AppText variant="title">{auction.name}</AppText>
+          <AppText variant="caption">
+            {headline ? formatSaleSummary(auction, headline.sale, today) : 'No recent sale'}
+          </AppText>
+          {headline ? (
+            <AppText variant="caption">
+              updated {formatElapsedTime(getSaleCheckTime(headline.sale, reportStates), currentTime)}
+            </AppText>
+          ) : null}
+        </View>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+      {headline ? <HeadlinePrice headline={headline} /> : null}
+      {failedReport ? (
+        <WarningText>{failedReport.day} report unavailable. A newer sale may be missing.</WarningText>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  price: { maxWidth: '100%' },
+});

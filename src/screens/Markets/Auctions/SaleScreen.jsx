@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import Screen from '../../../components/Screen';
+import SegmentedControl from '../../../components/SegmentedControl';
+import SourceState from '../../../components/SourceState';
+import { CATTLE_CLASS_NAMES } from '../../../constants/auctions';
+import { listMissingSales, sortSales } from '../../../domain/auctions/sales';
+import { useAuctions } from '../../../hooks/useAuctions';
+import { useArchivedSales, useSaleDownload } from '../../../hooks/useSaleArchive';
+import { useSaleHistory } from '../../../hooks/useSaleHistory';
+import { useSettings } from '../../../hooks/useSettings';
+import NoSaleState from './NoSaleState';
+import SalePickers from './SalePickers';
+import SaleResults from './SaleResults';
+
+const CLASS_OPTIONS = Object.entries(CATTLE_CLASS_NAMES).map(([value, label]) => ({ value, label }));
+
+function DownloadedSale({ auction, archivedSale, children }) {
+  const source = useSaleDownload(auction, archivedSale);
+  return (
+    <SourceState source={source} title={auction.name} layout="screen">
+      {children}
+    </SourceState>
+  );
+}
+
+export default function SaleScreen({ route }) {
+  const { myCalves } = useSettings().settings;
+  const auctions = useAuctions();
+  const [selection, setSelection] = useState({ auctionId: route.params.auctionId });
+  const [cattleClass, setCattleClass] = useState(myCalves?.sex ?? 'steer');
+  const [auction] = useSaleHistory([auctions.find(({ id }) => id === selection.auctionId) ?? auctions[0]]);
+  const archive = useArchivedSales(auction);
+  const listedSales = sortSales([...auction.sales, ...listMissingSales(archive.sales, auction.sales)]);
+  const selectedSale = listedSales.find(({ id }) => id === selection.saleId) ?? auction.sales[0];
+
+  function renderSale(sale) {
+    return (
+      <>
+        <SegmentedControl
+          label="Class"
+          options={CLASS_OPTIONS}
+          value={cattleClass}
+          onChange={setCattleClass}
+        />
+        <SaleResults
+          key={sale.id}
+          auction={auction}
+          sale={sale}
+          cattleClass={cattleClass}
+          archivedSales={archive.sales}
+        />
+      </>
+    );
+  }
+
+  function renderSelection() {
+    if (!selectedSale) return <NoSaleState message="Pick an earlier date, or pull down to check again." />;
+    if (selectedSale.buckets) return renderSale(selectedSale);
+    return (
+      <DownloadedSale auction={auction} archivedSale={selectedSale}>
+        {renderSale}
+      </DownloadedSale>
+    );
+  }
+
+  return (
+    <Screen sources={[auction.source]}>
+      <SalePickers
+        auctions={auctions}
+        auction={auction}
+        sales={listedSales}
+        saleId={selectedSale?.id}
+        archive={archive}
+        onChange={setSelection}
+      />
+      {/* A sale that the user picked stays readable when the latest report is not. */}
+      {selection.saleId ? (
+        renderSelection()
+      ) : (
+        <SourceState source={auction.source} title={auction.name} layout="screen">
+          {renderSelection}
+        </SourceState>
+      )}
+    </Screen>
+  );
+}
