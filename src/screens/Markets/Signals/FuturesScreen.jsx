@@ -6,17 +6,15 @@ import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import SourceState from '../../../components/SourceState';
 import { COMMODITIES } from '../../../domain/signals/commodities';
-import { selectWindowQuote } from '../../../domain/signals/slaughterWindow';
 import { useMarketSignals } from '../../../hooks/useMarketSignals';
-import { useSlaughterWindow } from '../../../hooks/useSlaughterWindow';
+import { useWindowQuotes } from '../../../hooks/useWindowQuotes';
 import FuturesCurveCard from './FuturesCurveCard';
 import FuturesTable from './FuturesTable';
 import PlacementControls from './PlacementControls';
 
 const TABS = Object.entries(COMMODITIES).map(([value, { name }]) => ({ value, label: name }));
 
-function FuturesCurve({ commodity, allQuotes, slaughterWindow }) {
-  const selection = selectWindowQuote(allQuotes, commodity, slaughterWindow);
+function FuturesCurve({ commodity, allQuotes, selection }) {
   if (!selection) {
     return (
       <EmptyState
@@ -43,10 +41,11 @@ function FuturesCurve({ commodity, allQuotes, slaughterWindow }) {
 }
 
 export default function FuturesScreen({ navigation }) {
-  const { cattleFutures, corn } = useMarketSignals();
-  const slaughterWindow = useSlaughterWindow();
+  const signals = useMarketSignals();
+  const { placementMonth, live, feeder, corn } = useWindowQuotes(signals);
   const [commodity, setCommodity] = useState('LE');
-  const source = commodity === 'ZC' ? corn : cattleFutures;
+  const source = commodity === 'ZC' ? signals.corn : signals.cattleFutures;
+  const selection = { LE: live, GF: feeder, ZC: corn }[commodity];
 
   return (
     <Screen
@@ -60,11 +59,9 @@ export default function FuturesScreen({ navigation }) {
       }
     >
       <SegmentedControl label="Commodity" options={TABS} value={commodity} onChange={setCommodity} />
-      <PlacementControls placementMonth={slaughterWindow.placementMonth} />
+      <PlacementControls placementMonth={placementMonth} />
       <SourceState source={source} title={COMMODITIES[commodity].name} layout="screen">
-        {({ quotes }) => (
-          <FuturesCurve commodity={commodity} allQuotes={quotes} slaughterWindow={slaughterWindow} />
-        )}
+        {({ quotes }) => <FuturesCurve commodity={commodity} allQuotes={quotes} selection={selection} />}
       </SourceState>
     </Screen>
   );

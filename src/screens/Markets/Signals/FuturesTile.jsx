@@ -8,9 +8,8 @@ import Icon from '../../../components/Icon';
 import SourceState from '../../../components/SourceState';
 import { colors, spacing } from '../../../constants/theme';
 import { COMMODITIES } from '../../../domain/signals/commodities';
-import { selectWindowQuote } from '../../../domain/signals/slaughterWindow';
 import { useToday } from '../../../hooks/useClock';
-import { useSlaughterWindow } from '../../../hooks/useSlaughterWindow';
+import { useWindowQuotes } from '../../../hooks/useWindowQuotes';
 import { formatDate, formatDateAs, formatMonth } from '../../../utils/formatDates';
 import { formatNumber } from '../../../utils/formatNumbers';
 import { formatChangeSince } from './signalText';
@@ -58,13 +57,11 @@ function SourceLine({ name, selection }) {
   );
 }
 
-function FuturesStrip({ signals: { cattleFutures, corn: cornFutures }, onPress }) {
-  const slaughterWindow = useSlaughterWindow();
-  const selectQuote = (source, commodity) =>
-    isDisplayable(source) ? selectWindowQuote(source.data.quotes, commodity, slaughterWindow) : null;
-  const live = selectQuote(cattleFutures, 'LE');
-  const feeder = selectQuote(cattleFutures, 'GF');
-  const corn = selectQuote(cornFutures, 'ZC');
+function FuturesStrip({ signals, onPress }) {
+  const { cattleFutures, corn: cornFutures } = signals;
+  const windowQuotes = useWindowQuotes(signals);
+  const { live, feeder } = isDisplayable(cattleFutures) ? windowQuotes : {};
+  const corn = isDisplayable(cornFutures) ? windowQuotes.corn : null;
 
   return (
     <Card onPress={onPress}>
