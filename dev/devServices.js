@@ -1,5 +1,6 @@
 import { createServices } from '../src/services/createServices';
 import { seedSampleHerd } from './sampleData/sampleHerd';
+import { seedSampleSaleHistory } from './sampleData/sampleSaleHistory';
 import { SAMPLE_SETTINGS } from './sampleData/sampleSettings';
 
 const SEED_KEY = 'seed';
@@ -12,6 +13,7 @@ export async function startDevServices(platform, seed) {
   if (seed !== 'empty') {
     await services.settingsStore.updateSettings(SAMPLE_SETTINGS);
     await seedSampleHerd(services);
+    await seedSampleSaleHistory(platform);
   }
   await platform.storage.setItem(SEED_KEY, seed ?? 'ranch');
   return services;
