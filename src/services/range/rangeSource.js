@@ -1,3 +1,34 @@
-export function createRangeSource() {
-  return {};
+import { DAY_MS, HOUR_MS } from '../../constants/durations';
+import { toDateString } from '../../utils/dates';
+import { loadDrought } from './droughtLoader';
+import { loadForage } from './forageLoader';
+import { loadPrecipitation } from './precipitationLoader';
+import { loadSnowpack } from './snowpackLoader';
+import { loadStreamflow } from './streamflowLoader';
+
+const LOADERS_BY_METRIC = {
+  drought: { loadCondition: loadDrought, maxAgeMs: 12 * HOUR_MS },
+  snowpack: { loadCondition: loadSnowpack, maxAgeMs: 6 * HOUR_MS },
+  wyPrecip: { loadCondition: loadPrecipitation, maxAgeMs: DAY_MS },
+  forage: { loadCondition: loadForage, maxAgeMs: 7 * DAY_MS },
+  streamflow: { loadCondition: loadStreamflow, maxAgeMs: 12 * HOUR_MS },
+};
+
+/** The data of each resource is a condition: `{ metric, value, asOf, source }` and the metric's own history. */
+export function createRangeSource({ httpClient, clock }) {
+  function getConditionResource(fips, metric) {
+    const { loadCondition, maxAgeMs } = LOADERS_BY_METRIC[metric];
+    return {
+      key: `range/${fips}/${metric}`,
+      maxAgeMs,
+      load: (previousData) =>
+        loadCondition({ httpClient, fips, today: toDateString(clock.now()), previousData }),
+    };
+  }
+
+  function listCountyResources(fips) {
+    return Object.keys(LOADERS_BY_METRIC).map((metric) => getConditionResource(fips, metric));
+  }
+
+  return { getConditionResource, listCountyResources };
 }

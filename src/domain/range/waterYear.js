@@ -1,0 +1,21 @@
+// A water year runs from October 1 to September 30, and has the number of the year in which it ends.
+import { range } from 'd3-array';
+import { addDaysToDate, countDaysBetween } from '../../utils/dates';
+
+export function getWaterYear(dateOrMonth) {
+  const year = Number(dateOrMonth.slice(0, 4));
+  return dateOrMonth.slice(5, 7) >= '10' ? year + 1 : year;
+}
+
+export function getWaterYearStart(waterYear) {
+  return `${waterYear - 1}-10-01`;
+}
+
+export function getWaterYearDate(waterYear, dayIndex) {
+  return addDaysToDate(getWaterYearStart(waterYear), dayIndex);
+}
+
+export function listWaterYearDates(waterYear) {
+  const dayCount = countDaysBetween(getWaterYearStart(waterYear), getWaterYearStart(waterYear + 1));
+  return range(dayCount).map((dayIndex) => getWaterYearDate(waterYear, dayIndex));
+}
