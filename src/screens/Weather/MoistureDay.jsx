@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Divider from '../../components/Divider';
+import Icon from '../../components/Icon';
+import ListRow from '../../components/ListRow';
+import Row from '../../components/Row';
+import { colors, spacing } from '../../constants/theme';
+import { formatAmount, formatInches, formatSnowInches, hasSnow } from '../../domain/weather/precipitation';
+import { formatDateAs } from '../../utils/formatDates';
+import { formatNumber, formatPercent } from '../../utils/formatNumbers';
+
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 48;
+const AMOUNT_LABEL_HEIGHT = 26;
+
+function describeDay(day) {
+  return [
+    day.precipPct === null ? 'Chance not forecast' : `${formatPercent(day.precipPct)} chance`,
+    day.precipIn === null ? 'amount not forecast' : formatInches(day.precipIn, day.isAmountComplete),
+    hasSnow(day) && `${formatSnowInches(day.snowIn)} of snow`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** One day as a bar, which is full at `scaleIn`. */
+export function MoistureDayColumn({ day, scaleIn }) {
+  const barHeight = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * day.precipIn) / scaleIn);
+  return (
+    <View
+      accessible
+      aria-label={`${formatDateAs(day.date, 'EEEE')}: ${describeDay(day)}`}
+      style={styles.column}
+    >
+      <View style={styles.plot}>
+        <AppText variant="captionStrong">{formatAmount(day.precipIn, day.isAmountComplete)}</AppText>
+        <View style={[styles.bar, { height: barHeight }, day.precipIn > 0 && styles.wetBar]} />
+      </View>
+      <AppText variant="label">{formatDateAs(day.date, 'EEE')}</AppText>
+      <AppText variant="caption">{day.precipPct === null ? '–' : formatPercent(day.precipPct)}</AppText>
+      {hasSnow(day) ? (
+        <Row gap={2}>
+          <Icon name="snow" size={12} color={colors.water} />
+          <AppText variant="captionStrong" color={colors.water}>
+            {formatNumber(day.snowIn, 1)}
+          </AppText>
+        </Row>
+      ) : null}
+    </View>
+  );
+}
+
+/** One day in words, for text too large for five columns. */
+export function MoistureDayRow({ day }) {
+  return (
+    <>
+      <Divider />
+      <ListRow title={formatDateAs(day.date, 'EEEE')} subtitle={describeDay(day)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignItems: 'center' },
+  plot: {
+    height: MAX_BAR_HEIGHT + AMOUNT_LABEL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    marginBottom: spacing.xs,
+  },
+  bar: { width: 34, borderRadius: 6, backgroundColor: colors.track },
+  wetBar: { backgroundColor: colors.water },
+});
