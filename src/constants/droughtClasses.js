@@ -3,7 +3,7 @@ export const DROUGHT_CLASSES = [
   {
     code: 'None',
     label: 'No drought',
-    color: '#DDE4EC',
+    color: '#D3DBE5',
     tone: 'action',
     meaning: 'No part of the county is rated dry',
   },

@@ -1,5 +1,6 @@
 // A "period" is `{ date, year, periodIndex, poundsPerAcre }`: the growth in the 16 days that end on `date`.
 import { cumsum, groups, median, range } from 'd3-array';
+import { addDaysToDate } from '../../utils/dates';
 import { roundTo } from '../../utils/numbers';
 
 export const PERIOD_DAYS = 16;
@@ -16,6 +17,11 @@ export function getForageYear(today) {
 
 export function isSeasonFinished(year, today) {
   return today > `${year}-${SEASON_END}`;
+}
+
+export function getPeriodEndDate(year, periodIndex) {
+  if (periodIndex === PERIODS_PER_YEAR - 1) return `${year}-12-31`;
+  return addDaysToDate(`${year}-01-01`, (periodIndex + 1) * PERIOD_DAYS - 1);
 }
 
 /** Returns each year's running totals, which stop before its first missing period. */

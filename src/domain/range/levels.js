@@ -1,4 +1,19 @@
 const LEVELS = ['muchBelow', 'below', 'normal', 'above', 'muchAbove'];
+const TONES = {
+  muchBelow: 'danger',
+  below: 'warning',
+  normal: 'action',
+  above: 'action',
+  muchAbove: 'action',
+};
+
+/** Each metric's LEVELS in a rancher's words. */
+const MEANINGS = {
+  snowpack: ['Very light snow', 'Light snow', 'Normal snow', 'Good snow', 'Heavy snow'],
+  wyPrecip: ['Very dry', 'On the dry side', 'Normal moisture', 'Good moisture', 'Very wet'],
+  forage: ['Poor grass year', 'Short grass year', 'Average grass', 'Good grass year', 'Top grass year'],
+  streamflow: ['Much below normal', 'Below normal', 'Normal flow', 'Above normal', 'Much above normal'],
+};
 
 /** Classifies the whole number that the screen shows, so that the figure and its word always agree. */
 function classifyValue(value, [belowFrom, normalFrom, normalThrough, aboveThrough]) {
@@ -20,4 +35,8 @@ export function classifyPercentile(percentile, bound = null) {
 
 export function classifyPercentOfNormal(percent) {
   return classifyValue(percent, [70, 90, 110, 130]);
+}
+
+export function describeLevel(metric, level) {
+  return { meaning: MEANINGS[metric][LEVELS.indexOf(level)], tone: TONES[level] };
 }

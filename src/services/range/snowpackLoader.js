@@ -6,7 +6,12 @@ import {
   MEDIAN_YEAR_COUNT,
   mergeReadings,
 } from '../../domain/range/snowpack';
-import { getWaterYear, getWaterYearDate, getWaterYearStart } from '../../domain/range/waterYear';
+import {
+  getWaterYear,
+  getWaterYearDate,
+  getWaterYearEnd,
+  getWaterYearStart,
+} from '../../domain/range/waterYear';
 import { parseSnowStations } from './snowpackParser';
 
 const DATA_URL = 'https://wcc.sc.egov.usda.gov/awdbRestApi/services/v1/data';
@@ -29,7 +34,7 @@ async function updateReadings(httpClient, season, waterYear, today) {
 
 async function addMedians(httpClient, season, waterYear) {
   if (season.mediansIn) return season;
-  const query = `beginDate=${getWaterYearStart(waterYear - MEDIAN_YEAR_COUNT)}&endDate=${waterYear - 1}-09-30`;
+  const query = `beginDate=${getWaterYearStart(waterYear - MEDIAN_YEAR_COUNT)}&endDate=${getWaterYearEnd(waterYear - 1)}`;
   const readings = await requestReadings(httpClient, season.triplet, query);
   return readings.length === 0
     ? season
