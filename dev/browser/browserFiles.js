@@ -1,4 +1,6 @@
-import { createFakeFiles } from '../../test/fakes/fakeFiles';
+import { collectBytes, createBytesReader, createFakeFiles } from '../../test/fakes/fakeFiles';
+
+const CACHE_NAME = 'dev-files';
 
 function chooseFile() {
   return new Promise((resolve) => {
@@ -15,13 +17,25 @@ function downloadFile({ fileName, mimeType, bytes }) {
   URL.revokeObjectURL(href);
 }
 
-/** Picks with the browser's file chooser and shares as a download. Data files last until the page reloads. */
+/** Picks with the browser's file chooser, shares as a download, and keeps data files in Cache Storage. */
 export function createBrowserFiles() {
   const files = createFakeFiles();
   const downloadSharedFile = () => downloadFile(files.sharedFiles.pop());
+  const openCache = () => caches.open(CACHE_NAME);
 
   return {
-    ...files,
+    async writeDataFile(path, writeContent) {
+      await (await openCache()).put(`/${path}`, new Response(await collectBytes(writeContent)));
+    },
+    async openDataFile(path) {
+      const response = await (await openCache()).match(`/${path}`);
+      return createBytesReader(new Uint8Array(await response.arrayBuffer()));
+    },
+    async listDataFiles(directoryPath) {
+      const requests = await (await openCache()).keys();
+      return requests.map(({ url }) => url.split(`/${directoryPath}/`)[1]).filter(Boolean);
+    },
+    deleteDataFile: async (path) => (await openCache()).delete(`/${path}`),
     async pickFile() {
       const file = await chooseFile();
       if (file) files.setPickedFile(file.name, new Uint8Array(await file.arrayBuffer()));
@@ -29,5 +43,6 @@ export function createBrowserFiles() {
     },
     shareFile: (options) => files.shareFile(options).then(downloadSharedFile),
     shareText: (options) => files.shareText(options).then(downloadSharedFile),
+    deleteTemporaryFiles: files.deleteTemporaryFiles,
   };
 }

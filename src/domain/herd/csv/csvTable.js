@@ -8,6 +8,8 @@ import { isKnownHeader } from './importColumns';
 const MAX_ROW_COUNT = 20_000;
 const MAX_COLUMN_COUNT = 500;
 const HEADER_SEARCH_ROW_COUNT = 50;
+const MAX_QUOTED_LENGTH = 30;
+const EXAMPLE_COUNT = 3;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 function cleanCell(cell) {
@@ -86,4 +88,21 @@ export function parseCsvTable(csvText) {
 
   const headers = headerRow?.cells ?? greatest(rows, (row) => row.cells.length).cells.map(() => '');
   return { headers, rows };
+}
+
+/** Shortens the `text` of a cell, which can be of any length, for a message or a label. */
+export function shortenText(text) {
+  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+}
+
+/** Returns `{ label, examples }` for each column of a table. */
+export function describeColumns({ headers, rows }) {
+  const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  return headers.map((header, index) => {
+    const values = new Set(firstRows.map(({ cells }) => cells[index]).filter(Boolean));
+    return {
+      label: shortenText(header) || `Column ${index + 1}`,
+      examples: [...values].slice(0, EXAMPLE_COUNT).map(shortenText),
+    };
+  });
 }

@@ -107,3 +107,12 @@ export function detectColumnMapping(headers) {
   }
   return mapping;
 }
+
+/** Returns `mapping` with `columnIndex`, which may be null, given to `fieldName` and to no other field. */
+export function assignColumn(mapping, fieldName, columnIndex) {
+  const entries = Object.entries(mapping).map(([name, index]) => [
+    name,
+    index === columnIndex ? null : index,
+  ]);
+  return { ...Object.fromEntries(entries), [fieldName]: columnIndex };
+}

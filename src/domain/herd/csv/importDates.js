@@ -1,4 +1,4 @@
-import { buildDateString } from '../../../utils/dates';
+import { addDaysToDate, buildDateString } from '../../../utils/dates';
 
 const MONTH_NAMES = [
   'january',
@@ -15,11 +15,14 @@ const MONTH_NAMES = [
   'december',
 ];
 const EARLIEST_YEAR = 1970;
+// A spreadsheet stores a date as a count of days, and exports that from a cell without a date format.
+const SERIAL_ORIGIN = { serial: 36_526, date: '2000-01-01' };
 
 const WEEKDAY_PATTERN = /^(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*[.,\s]+/;
 const TIME_PATTERN = /[t\s,]+\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
+const SERIAL_PATTERN = /^(\d)(\d{2})(\d{2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})$/;
 const NAME_FIRST_PATTERN = /^([a-z]{3,})[-/.\s]+(\d{1,2})(?:st|nd|rd|th)?[-/,\s]+'?(\d{4}|\d{2})$/;
 const NAME_SECOND_PATTERN = /^(\d{1,2})(?:st|nd|rd|th)?[-/.\s]*([a-z]{3,})[-/.,\s]*(\d{4}|\d{2})$/;
@@ -38,12 +41,21 @@ function getMonthNumber(name) {
   return MONTH_NAMES.findIndex((monthName) => monthName.startsWith(name)) + 1;
 }
 
+/** Digits that could also be a date typed without slashes, as 41519 for 4/15/19, are not read. */
+function parseSerial([digits, month, day, year]) {
+  const dayCount = Number(digits) - SERIAL_ORIGIN.serial;
+  return dayCount >= 0 && !buildDate(year, month, day) ? addDaysToDate(SERIAL_ORIGIN.date, dayCount) : null;
+}
+
 /** Returns the date in `text`, or null. `dateOrder`, 'monthFirst' or 'dayFirst', decides 3/4/2026. */
 export function parseSpreadsheetDate(text, dateOrder) {
   const dateText = stripWeekdayAndTime(text);
 
   const yearFirst = YEAR_FIRST_PATTERN.exec(dateText) ?? COMPACT_PATTERN.exec(dateText);
   if (yearFirst) return buildDate(yearFirst[1], yearFirst[2], yearFirst[3]);
+
+  const serial = SERIAL_PATTERN.exec(dateText);
+  if (serial) return parseSerial(serial);
 
   const yearLast = YEAR_LAST_PATTERN.exec(dateText);
   if (yearLast) {
@@ -59,13 +71,19 @@ export function parseSpreadsheetDate(text, dateOrder) {
 }
 
 /**
- * Dates are month first, as in the US. That is in doubt when no date in `texts` confirms it, and some date
- * either cannot be month first (14/3/2026) or has the dots of European dates.
+ * Returns the `dateOrder` of a file with the date `texts`, or null when the user must say. Dates are month
+ * first, as in the US, unless they suggest otherwise: 14/3/2026, or the dots of European dates.
  */
-export function isDateOrderInDoubt(texts) {
+export function detectDateOrder(texts) {
   const matches = texts.map((text) => YEAR_LAST_PATTERN.exec(stripWeekdayAndTime(text))).filter(Boolean);
-  const isOnlyValidAs = (dateOrder, dayText, text) =>
-    Number(dayText) > 12 && parseSpreadsheetDate(text, dateOrder) !== null;
-  if (matches.some(([text, , second]) => isOnlyValidAs('monthFirst', second, text))) return false;
-  return matches.some(([text, first]) => text.includes('.') || isOnlyValidAs('dayFirst', first, text));
+  const countProofs = (dateOrder, dayIndex) =>
+    matches.filter((match) => Number(match[dayIndex]) > 12 && parseSpreadsheetDate(match[0], dateOrder))
+      .length;
+  const monthFirstCount = countProofs('monthFirst', 2);
+  const dayFirstCount = countProofs('dayFirst', 1);
+
+  // One date against the order of the others may be a typing error.
+  if (monthFirstCount > 0) return monthFirstCount >= dayFirstCount ? 'monthFirst' : null;
+  if (dayFirstCount > 1) return 'dayFirst';
+  return dayFirstCount === 1 || matches.some(([text]) => text.includes('.')) ? null : 'monthFirst';
 }

@@ -1,6 +1,9 @@
 // A question is `{ key, text, options }`. Its answer, the `value` of one option, is stored under `key`.
 import { SEX_LABELS, STATUS_LABELS, toOptions } from '../records';
 
+// More distinct codes than this mean that the wrong column was chosen.
+const MAX_QUESTION_COUNT = 12;
+
 export const SEX_BY_AGE = 'byAge';
 export const SEXES_BY_GENDER = { male: ['bull', 'steer'], female: ['cow', 'heifer'] };
 
@@ -28,4 +31,14 @@ export function createStatusQuestion(code) {
     text: `What does the status “${code}” mean?`,
     options: toOptions(STATUS_LABELS),
   };
+}
+
+/** Returns the questions to show. An answered one keeps its position, so that the answer can be changed. */
+export function mergeQuestions(shownQuestions, openQuestions, answers) {
+  const openKeys = new Set(openQuestions.map(({ key }) => key));
+  const keptQuestions = shownQuestions.filter(({ key }) => answers[key] || openKeys.has(key));
+  const questionsByKey = new Map(
+    [...keptQuestions, ...openQuestions].map((question) => [question.key, question]),
+  );
+  return [...questionsByKey.values()].slice(0, MAX_QUESTION_COUNT);
 }

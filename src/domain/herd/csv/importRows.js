@@ -1,7 +1,8 @@
 import { countDaysBetween } from '../../../utils/dates';
 import { createAnimalSchema, createEventDateSchema } from '../schemas';
+import { shortenText } from './csvTable';
 import { isBlankValue, parseGender, parseSex, parseStatus } from './importCodes';
-import { isDateOrderInDoubt, parseSpreadsheetDate } from './importDates';
+import { detectDateOrder, parseSpreadsheetDate } from './importDates';
 import {
   createSexQuestion,
   createStatusQuestion,
@@ -12,7 +13,6 @@ import {
 
 const DATE_FIELDS = ['birthDate', 'statusDate', 'saleDate', 'deathDate'];
 const COW_AGE_DAYS = 730;
-const MAX_QUOTED_LENGTH = 30;
 const YEAR_PATTERN = /^(?:19|20)\d{2}$/;
 const SEX_CODE_PATTERN = /^(?:\d*|[a-z]{1,2})$/i;
 const SUMMARY_LABEL_PATTERN = /^(?:(?:grand |sub-?)?totals?|average|count)\b/i;
@@ -24,10 +24,6 @@ class RowError extends Error {
     super(message);
     this.question = question;
   }
-}
-
-function shortenText(text) {
-  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 }
 
 function validateValue(schema, value, label) {
@@ -52,14 +48,15 @@ function readTag(text, { fieldSchemas }) {
   return validateValue(fieldSchemas.tag, text.replace(/\s*\n\s*/g, ' '), 'Tag');
 }
 
+function askDateOrder(text, context) {
+  if (parseSpreadsheetDate(text, 'monthFirst') === parseSpreadsheetDate(text, 'dayFirst'))
+    return 'monthFirst';
+  return getAnswer(context, DATE_ORDER_QUESTION, `“${shortenText(text)}” may have the day before the month`);
+}
+
 function readDate(text, schema, context) {
   if (isBlankValue(text)) return null;
-  let date = parseSpreadsheetDate(text, 'monthFirst');
-  const dayFirstDate = context.isDateOrderInDoubt ? parseSpreadsheetDate(text, 'dayFirst') : date;
-  if (dayFirstDate !== date) {
-    const reason = `“${shortenText(text)}”: this file may put the day before the month`;
-    if (getAnswer(context, DATE_ORDER_QUESTION, reason) === 'dayFirst') date = dayFirstDate;
-  }
+  const date = parseSpreadsheetDate(text, context.dateOrder ?? askDateOrder(text, context));
   if (!date) throw new RowError(`“${shortenText(text)}” is not a date like 3/14/2026`);
   return validateValue(schema, date);
 }
@@ -137,7 +134,7 @@ export function createRowReader(table, { mapping, answers, today }) {
     today,
     fieldSchemas: createAnimalSchema(today).fields,
     eventDateSchema: createEventDateSchema(today),
-    isDateOrderInDoubt: isDateOrderInDoubt(
+    dateOrder: detectDateOrder(
       DATE_FIELDS.filter((name) => mapping[name] !== null).flatMap((name) =>
         table.rows.map((row) => getCell(row, name)),
       ),

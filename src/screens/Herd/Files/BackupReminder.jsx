@@ -1,3 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import Notice from '../../../components/Notice';
+import { isBackupOverdue } from '../../../domain/herd/backup/backupStatus';
+import { useHerd } from '../../../hooks/herd/useHerd';
+import { useToday } from '../../../hooks/useClock';
+
 export default function BackupReminder() {
-  return null;
+  const navigation = useNavigation();
+  const { herd, metadata } = useHerd();
+  const today = useToday();
+  const { lastBackupAt } = metadata;
+  const isOverdue = useMemo(
+    () => herd !== null && isBackupOverdue(herd, lastBackupAt, today),
+    [herd, lastBackupAt, today],
+  );
+
+  if (!isOverdue) return null;
+  return (
+    <Notice
+      icon="archive-outline"
+      message="Time for a backup"
+      detail="Some records have gone 30 days without one."
+      onPress={() => navigation.navigate('Backup')}
+    />
+  );
 }

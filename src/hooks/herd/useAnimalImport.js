@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { assignColumn } from '../../domain/herd/csv/importColumns';
+import { mergeQuestions } from '../../domain/herd/csv/importQuestions';
+import { useServices } from '../useServices';
+import { useFileTask } from './useFileTask';
+
+/**
+ * The steps of an import into `herd`. `preview` is `{ fileName, table, mapping, answers, questions, rows, plan }`
+ * once a file is read, and `addedCount` is a number once its animals are saved.
+ */
+export function useAnimalImport(herd) {
+  const { herdFiles, haptics } = useServices();
+  const task = useFileTask();
+  const [preview, setPreview] = useState(null);
+  const [addedCount, setAddedCount] = useState(null);
+
+  /** `getInput` resolves to the file and the choices that the next preview is made from, or to null. */
+  function updatePreview(getInput) {
+    return task.runTask('Reading the rows', async (onProgress) => {
+      const input = await getInput();
+      if (!input) return;
+      const { rows, plan } = await herdFiles.previewImport({ ...input, herd }, onProgress);
+      setPreview({
+        ...input,
+        rows,
+        plan,
+        questions: mergeQuestions(input.questions, plan.questions, input.answers),
+      });
+      setAddedCount(null);
+    });
+  }
+
+  function pickFile() {
+    return updatePreview(async () => {
+      const spreadsheet = await herdFiles.pickSpreadsheet();
+      return spreadsheet && { ...spreadsheet, answers: {}, questions: [] };
+    });
+  }
+
+  function setColumn(fieldName, columnIndex) {
+    const mapping = assignColumn(preview.mapping, fieldName, columnIndex);
+    return updatePreview(() => ({ ...preview, mapping, answers: {} }));
+  }
+
+  function answerQuestion(key, value) {
+    return updatePreview(() => ({ ...preview, answers: { ...preview.answers, [key]: value } }));
+  }
+
+  function importAnimals() {
+    return task.runTask('Adding the animals', async (onProgress) => {
+      setAddedCount(await herdFiles.importAnimals(preview.rows, onProgress));
+      haptics.playSuccess();
+    });
+  }
+
+  return { task, preview, addedCount, pickFile, setColumn, answerQuestion, importAnimals };
+}

@@ -1,0 +1,84 @@
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Columns from '../../../components/Columns';
+import DataTable from '../../../components/DataTable';
+import Notice from '../../../components/Notice';
+import Screen from '../../../components/Screen';
+import { spacing } from '../../../constants/theme';
+import { countRecords, listAnimalsChangedSince } from '../../../domain/herd/backup/backupStatus';
+import { formatCount, formatNumber } from '../../../utils/formatNumbers';
+import { formatTimestamp } from './formatTimestamp';
+import SummaryHero from './SummaryHero';
+import TaskFooter from './TaskFooter';
+
+const COUNT_LABELS = {
+  animalCount: 'Animals',
+  calvingCount: 'Calvings',
+  treatmentCount: 'Treatments',
+  photoCount: 'Photos',
+};
+
+function ReplacementNotice({ herd, createdAt }) {
+  const changedCount = listAnimalsChangedSince(herd, createdAt).length;
+  return (
+    <Notice
+      tone="warning"
+      message="This replaces your whole herd and your settings."
+      detail={
+        changedCount > 0
+          ? `You added or changed ${formatCount(changedCount, 'animal')} after it was made. Those changes, and any withdrawal dates in them, are not in it.`
+          : null
+      }
+    />
+  );
+}
+
+/** Compares the `candidate` of a `backup` from `useBackup` with `herd`, which is null when unreadable. */
+export default function RestorePreview({ backup, herd }) {
+  const { task, candidate } = backup;
+  const currentCounts = herd && countRecords([...herd.values()]);
+  const isReplacing = herd?.size > 0;
+
+  const footer = (
+    <TaskFooter task={task}>
+      <Columns gap={spacing.sm}>
+        <Button
+          label="Cancel"
+          variant="outline"
+          disabled={task.isPending}
+          onPress={backup.discardCandidate}
+        />
+        <Button
+          label="Restore"
+          variant={isReplacing ? 'danger' : 'primary'}
+          isBusy={task.isPending}
+          onPress={backup.restoreCandidate}
+        />
+      </Columns>
+    </TaskFooter>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <SummaryHero
+        overline={[candidate.kind, candidate.settings.ranchName].filter(Boolean).join(' · ')}
+        value={formatCount(candidate.counts.animalCount, 'animal')}
+        detail={`Made ${formatTimestamp(candidate.createdAt)}`}
+      />
+      {isReplacing ? <ReplacementNotice herd={herd} createdAt={candidate.createdAt} /> : null}
+      <Card>
+        <DataTable
+          columns={[{ title: 'Records' }, { title: 'Now' }, { title: 'After' }]}
+          rows={Object.entries(COUNT_LABELS).map(([name, label]) => ({
+            key: name,
+            cells: [
+              label,
+              currentCounts ? formatNumber(currentCounts[name]) : 'Unknown',
+              formatNumber(candidate.counts[name]),
+            ],
+          }))}
+        />
+      </Card>
+    </Screen>
+  );
+}
