@@ -33,9 +33,10 @@ function parseRows(text, delimiter, maxRowCount) {
   return rows;
 }
 
-/** "Cow" is a header in some files and a value in most, so it is no evidence of a header row. */
+/** "Cow" or "Calf" alone is no evidence of a header row, because it is a value in most files. */
 function countKnownHeaders({ cells }) {
-  return cells.filter((cell) => isKnownHeader(cell) && !/^(?:cows?|calf)$/i.test(cell)).length;
+  const headers = [...new Set(cells.filter(isKnownHeader))];
+  return headers.length === 1 && /^(?:cows?|calf)$/i.test(headers[0]) ? 0 : headers.length;
 }
 
 /** The delimiter is the one that reveals the most known headers, or failing that, the most cells. */

@@ -11,6 +11,8 @@ const SEX_BY_WORD = indexSpellings({
   steer: ['steer', 'steers', 'str', 'strs', 'st', 'steercalf'],
   cow: ['cow', 'cows'],
 });
+const QUALIFIER_PATTERN =
+  /^(?:calf|calves|bred|open|dry|wet|cull|twin|herd|mature|young|old|yearling|yrlg|yr|year|replacement|repl|rep|first|feeder|stocker|weaned|spayed|breeding|beef|brood|pair)$/;
 const GENDER_BY_CODE = indexSpellings({ male: ['m', 'male'], female: ['f', 'female'] });
 
 const STATUS_BY_SPELLING = indexSpellings({
@@ -40,15 +42,15 @@ export function isBlankValue(text) {
   return BLANK_PATTERN.test(text);
 }
 
-/** Reads "B", "hfr." or "Bred Heifer". Returns null unless `text` names exactly one sex. */
+/** Reads "B", "hfr." or "Bred Heifer". Returns null unless `text` is one sex with known qualifiers. */
 export function parseSex(text) {
   const words = text
     .toLowerCase()
     .split(/[^a-z]+/)
     .filter(Boolean);
   if (words.length === 1 && SEX_BY_LETTER.has(words[0])) return SEX_BY_LETTER.get(words[0]);
-  const sexes = new Set(words.map((word) => SEX_BY_WORD.get(word)).filter(Boolean));
-  return sexes.size === 1 ? [...sexes][0] : null;
+  const sexWords = words.filter((word) => !QUALIFIER_PATTERN.test(word));
+  return sexWords.length === 1 ? (SEX_BY_WORD.get(sexWords[0]) ?? null) : null;
 }
 
 /** Returns 'male' for M, 'female' for F, and otherwise null. */

@@ -12,9 +12,8 @@ const TAG_WORDS = [
   'visualtag',
   'visualid',
 ];
-const IDENTIFIER_WORDS = [...TAG_WORDS, 'number', 'id', 'idnumber', ''];
-const COW_HEADERS = combineWords(['cow', 'cows'], IDENTIFIER_WORDS);
-const RECORD_ID_HEADERS = ['recordid', 'id', 'animalid'];
+const COW_HEADERS = combineWords(['cow', 'cows'], [...TAG_WORDS, 'number', 'id', 'idnumber', '']);
+const DAM_ID_HEADERS = ['damanimalid', 'damid', 'motherid'];
 
 /** What an import can read from a column, with its usual headers, the most certain first. */
 export const IMPORT_FIELDS = [
@@ -54,7 +53,10 @@ export const IMPORT_FIELDS = [
   {
     name: 'damTag',
     label: 'Dam’s tag',
-    headers: [...combineWords(['dam', 'dams', 'mother', 'mothers', 'mom'], IDENTIFIER_WORDS), ...COW_HEADERS],
+    headers: [
+      ...combineWords(['dam', 'dams', 'mother', 'mothers', 'mom'], [...TAG_WORDS, 'number', 'idnumber', '']),
+      ...COW_HEADERS,
+    ],
   },
   { name: 'status', label: 'Status', headers: ['status', 'animalstatus', 'herdstatus', 'currentstatus'] },
   {
@@ -66,13 +68,13 @@ export const IMPORT_FIELDS = [
   { name: 'statusDate', label: 'Status date', headers: ['statusdate', 'disposaldate'] },
   { name: 'saleDate', label: 'Date sold', headers: ['saledate', 'datesold', 'solddate', 'dateofsale'] },
   { name: 'deathDate', label: 'Date died', headers: ['deathdate', 'datedied', 'dateofdeath'] },
-  { name: 'recordId', label: 'Record ID', headers: RECORD_ID_HEADERS },
-  { name: 'damRecordId', label: 'Dam’s record ID', headers: ['damrecordid', 'damanimalid'] },
+  { name: 'recordId', label: 'Record ID', headers: ['recordid', 'id', 'animalid'] },
+  { name: 'damRecordId', label: 'Dam’s record ID', headers: ['damrecordid'] },
 ];
 
 // In a calving book this is the calf's birth. In a list of cows it is not the cow's.
 const CALVING_DATE_HEADERS = ['calvingdate', 'datecalved', 'calved', 'date'];
-const KNOWN_HEADERS = new Set(IMPORT_FIELDS.flatMap((field) => field.headers));
+const KNOWN_HEADERS = new Set([...IMPORT_FIELDS.flatMap((field) => field.headers), ...DAM_ID_HEADERS]);
 
 function normalizeHeader(header) {
   return header
@@ -100,11 +102,10 @@ export function detectColumnMapping(headers) {
   for (const field of IMPORT_FIELDS) mapping[field.name] = findUnusedColumn(field.headers);
   if (normalizedHeaders[mapping.tag]?.startsWith('calf')) {
     mapping.birthDate ??= findUnusedColumn(CALVING_DATE_HEADERS);
+    mapping.damTag ??= findUnusedColumn(TAG_WORDS);
   }
-  // Without a column of record ids, the animals' identifiers are their tags.
-  if (mapping.recordId === null && mapping.damTag === null) {
-    return { ...mapping, damTag: mapping.damRecordId, damRecordId: null };
-  }
+  // A "Dam ID" names a record where the file has record ids, and otherwise a tag.
+  mapping[mapping.recordId === null ? 'damTag' : 'damRecordId'] ??= findUnusedColumn(DAM_ID_HEADERS);
   return mapping;
 }
 

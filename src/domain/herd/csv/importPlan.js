@@ -49,6 +49,13 @@ function indexByRecordId(rows, getValue) {
   return new Map(rows.filter((row) => row.recordId).map((row) => [row.recordId, getValue(row)]));
 }
 
+/** A "Dam ID" column in which no value names a record of the file holds tags. */
+function reinterpretDamIds(rows) {
+  const recordIds = new Set(rows.map((row) => row.recordId));
+  if (rows.some((row) => row.damRecordId && recordIds.has(row.damRecordId))) return rows;
+  return rows.map((row) => ({ ...row, damTag: row.damTag || row.damRecordId }));
+}
+
 /** Returns each distinct question with the number of rows that wait for its answer. */
 function listQuestions(rejectedRows) {
   const questions = rejectedRows.map((row) => row.question).filter(Boolean);
@@ -61,7 +68,7 @@ function listQuestions(rejectedRows) {
  * inputs of `addAnimals`, each with the `damTag` of its linked dam.
  */
 export function planImport(herd, rows, { today, createId }) {
-  const { newRows, existingRows, rejectedRows } = classifyRows(herd, rows, createId);
+  const { newRows, existingRows, rejectedRows } = classifyRows(herd, reinterpretDamIds(rows), createId);
   const dams = findDams(
     herd,
     newRows,

@@ -1,0 +1,158 @@
+import { planCsv } from '../../support/herdFileActions';
+
+async function readAnimal(headerLine, line, answers) {
+  return (await planCsv([headerLine, line], { answers })).animals[0];
+}
+
+async function readReason(headerLine, line) {
+  return (await planCsv([headerLine, line])).rejectedRows[0]?.reason;
+}
+
+function planBirthDates(texts, answers) {
+  return planCsv(['Tag,Sex,DOB', ...texts.map((text, index) => `${index},cow,"${text}"`)], { answers });
+}
+
+const listBirthDates = ({ animals }) => animals.map(({ birthDate }) => birthDate);
+
+describe('a tag', () => {
+  test.each(['007', '12E3', '3-12'])('stays the text %s', async (tag) => {
+    expect(await readAnimal('Tag,Sex', `${tag},cow`)).toMatchObject({ tag });
+  });
+
+  test.each([
+    ['', 'No tag'],
+    ['A'.repeat(21), '20 characters or fewer'],
+    ['8.40003E+14', 'rounded this tag'],
+    ['Total', 'summary line'],
+  ])('of %j rejects its row', async (tag, reason) => {
+    expect(await readReason('Tag,Sex', `${tag},cow`)).toContain(reason);
+  });
+});
+
+describe('a date', () => {
+  test.each([
+    '3/14/2019',
+    '03-14-19',
+    '3.14.19',
+    '2019-03-14',
+    '2019/3/14',
+    '20190314',
+    'Mar 14, 2019',
+    'March 14th 2019',
+    '14-Mar-19',
+    'Thursday, March 14, 2019',
+    '3/14/2019 12:00 AM',
+    '2019-03-14T00:00:00Z',
+    '43538',
+  ])('may be written %s', async (text) => {
+    expect(listBirthDates(await planBirthDates([text]))).toEqual(['2019-03-14']);
+  });
+
+  test.each(['', '?', 'unknown', 'N/A'])('of %j is unknown', async (text) => {
+    expect(listBirthDates(await planBirthDates([text]))).toEqual([null]);
+  });
+
+  test.each(['2/30/2026', '3/14', 'DNC', '41519', '1/0/1900'])('of %s rejects its row', async (text) => {
+    expect((await planBirthDates([text])).rejectedRows[0].reason).toBe(
+      `“${text}” is not a date like 3/14/2026`,
+    );
+  });
+
+  test('in the future rejects its row', async () => {
+    expect((await planBirthDates(['10/23/2026'])).rejectedRows[0].reason).toContain('future');
+  });
+
+  test('that is only a year goes to the notes', async () => {
+    expect(await readAnimal('Tag,Sex,Born', '1,cow,2019')).toMatchObject({
+      birthDate: null,
+      notes: 'Born 2019',
+    });
+  });
+
+  test('is month first by default', async () => {
+    expect(listBirthDates(await planBirthDates(['3/4/2026']))).toEqual(['2026-03-04']);
+  });
+
+  test('is day first when other dates prove it', async () => {
+    expect(listBirthDates(await planBirthDates(['3/4/2026', '14/3/2026', '15/3/2026']))[0]).toBe(
+      '2026-04-03',
+    );
+  });
+
+  test.each([[['3/4/2026', '14/3/2026']], [['03.04.2026']]])(
+    'among %j waits for its order',
+    async (texts) => {
+      expect(await planBirthDates(texts)).toMatchObject({ animals: [], questions: [{ key: 'dateOrder' }] });
+      expect(listBirthDates(await planBirthDates(texts, { dateOrder: 'dayFirst' }))[0]).toBe('2026-04-03');
+    },
+  );
+});
+
+describe('a sex', () => {
+  test.each([
+    ['B', '', 'bull'],
+    ['h', '', 'heifer'],
+    ['S', '', 'steer'],
+    ['Hfr.', '', 'heifer'],
+    ['STR', '', 'steer'],
+    ['bull calf', '', 'bull'],
+    ['Bred Heifer', '', 'heifer'],
+    ['Heifer', 'Cow', 'cow'],
+    ['Steer', 'Bull', 'steer'],
+    ['F', 'Cow', 'cow'],
+    ['', 'Bull', 'bull'],
+  ])('of %j with the type %j is %s', async (text, type, sex) => {
+    expect(await readAnimal('Tag,Sex,Type', `1,${text},${type}`)).toMatchObject({ sex });
+  });
+
+  test.each(['M', 'F', 'Female', '2', ''])('of %j is asked about', async (code) => {
+    const plan = await planCsv(['Tag,Sex', `1,${code}`, `2,${code.toLowerCase()}`]);
+    expect(plan).toMatchObject({
+      animals: [],
+      questions: [{ key: `sex:${code.toLowerCase()}`, rowCount: 2 }],
+    });
+  });
+
+  test('follows the answer', async () => {
+    expect(await readAnimal('Tag,Sex', '1,M', { 'sex:m': 'steer' })).toMatchObject({ sex: 'steer' });
+  });
+
+  test('may follow the age of a female', async () => {
+    const lines = ['Tag,Sex,DOB', '1,F,2025-03-01', '2,F,2024-03-01'];
+    const { animals } = await planCsv(lines, { answers: { 'sex:f': 'byAge' } });
+    expect(animals.map(({ sex }) => sex)).toEqual(['heifer', 'cow']);
+  });
+
+  test.each(['Died', 'bull/heifer twins', 'not a cow', 'ex bull'])('of %j rejects its row', async (text) => {
+    expect(await readReason('Tag,Sex', `1,${text}`)).toBe(`“${text}” is not cow, heifer, steer or bull`);
+  });
+});
+
+describe('a status', () => {
+  test('of Reference leaves the row out', async () => {
+    expect(await readReason('Tag,Sex,Status', 'AI-5,bull,Reference')).toContain('pedigree entry');
+  });
+
+  test('follows from a sale date', async () => {
+    const animal = await readAnimal('Tag,Sex,Date sold', '1,cow,10/15/2025');
+    expect(animal).toMatchObject({ status: 'sold', statusDate: '2025-10-15' });
+  });
+
+  test('that is unknown is asked about', async () => {
+    expect((await planCsv(['Tag,Sex,Status', '1,cow,Cull'])).questions).toMatchObject([
+      { key: 'status:cull' },
+    ]);
+  });
+
+  test('dated before the birth rejects the row', async () => {
+    expect(await readReason('Tag,Sex,DOB,Date died', '1,cow,2020-01-01,2019-01-01')).toContain(
+      'before it was born',
+    );
+  });
+});
+
+test('an unquoted comma rejects the row instead of shifting its values', async () => {
+  expect(await readReason('Tag,Sex,Notes,Breed', '1,cow,Gentle, polled,Angus')).toContain(
+    'More values than columns',
+  );
+});
