@@ -2,6 +2,7 @@ import { range } from 'd3-array';
 import { addMonthsToMonth, toMonthString, toTime } from '../../../src/utils/dates';
 import { buildGrainReportPdf, buildSettlementCell } from '../../../test/fixtures/grainReport';
 import { createPublishedReportEndpoints } from '../../../test/fixtures/publishedReport';
+import { getSampleNoise } from '../sampleNoise';
 import { getSamplePrice, listTradingDates, PUBLICATION_DELAY_MS } from './samplePrices';
 
 const CONTRACT_MONTH_PATTERN = /-(03|05|07|09|12)$/;
@@ -14,7 +15,8 @@ function buildSampleCells(quoteDate) {
     .filter((month) => CONTRACT_MONTH_PATTERN.test(month))
     .slice(0, CONTRACT_COUNT)
     .map((month, index) => {
-      const price = getSamplePrice('corn', 4.5, quoteDate) + index * 0.08 - (month.endsWith('09') ? 0.11 : 0);
+      const carry = index * 0.08 - (month.endsWith('09') ? 0.11 : 0);
+      const price = getSamplePrice('corn', 4.5, quoteDate) + carry + 0.006 * getSampleNoise(month, quoteDate);
       return buildSettlementCell(
         month,
         Math.round(price * QUARTER_CENTS_PER_DOLLAR) / QUARTER_CENTS_PER_DOLLAR,

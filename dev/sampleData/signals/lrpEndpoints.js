@@ -7,6 +7,7 @@ import {
   FEEDER_STEERS,
   getCropYear,
 } from '../../../test/fixtures/lrpFiles';
+import { getSampleNoise } from '../sampleNoise';
 import { getSamplePrice, listTradingDates } from './samplePrices';
 
 const ENDORSEMENT_WEEK_COUNTS = [13, 17, 21, 26, 30, 34, 39, 43, 47, 52];
@@ -19,7 +20,8 @@ export function listSampleLrpRows(quoteDate) {
   ];
   return ENDORSEMENT_WEEK_COUNTS.flatMap((weekCount) => {
     const endDate = addDaysToDate(quoteDate, weekCount * 7);
-    const seasonalOffset = 2.5 * Math.sin(weekCount / 7 - 1.5);
+    const seasonalOffset =
+      2.5 * Math.sin(weekCount / 7 - 1.5) + 0.25 * getSampleNoise('lrp', quoteDate, weekCount);
     return [
       { ...FEEDER_STEERS, endDate, value: feederPrice - weekCount * 0.3 + seasonalOffset / 2 },
       { ...FED_STEERS, endDate, value: fedPrice - weekCount * 0.12 + seasonalOffset },

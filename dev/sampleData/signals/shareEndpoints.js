@@ -8,10 +8,14 @@ const PUBLICATION_DELAY_MS = 14 * DAY_MS;
 /** `monthCount` values that end `lagMonthCount` months before the newest: a low five years ago, then a rise. */
 export function listSampleShareValues(now, monthCount, lagMonthCount = 0) {
   const newestMonth = addMonthsToMonth(toMonthString(toDateString(now - PUBLICATION_DELAY_MS)), -1);
-  return buildShareValues(addMonthsToMonth(newestMonth, -lagMonthCount), monthCount, (month) => {
+  const values = buildShareValues(addMonthsToMonth(newestMonth, -lagMonthCount), monthCount, (month) => {
     const yearsFromLow = 5 - countDaysBetween(month, newestMonth) / 365;
     const trendPct = yearsFromLow > 0 ? 38 + 3 * yearsFromLow : Math.min(38 - 2 * yearsFromLow, 50);
     return trendPct + 0.9 * Math.sin(Number(month.slice(5)) / 1.9) + 0.6 * getSampleNoise('share', month);
+  });
+  return values.map(({ month, retailCents, farmCents }) => {
+    const scale = 0.97 + 0.02 * getSampleNoise('retail', month);
+    return { month, retailCents: retailCents * scale, farmCents: farmCents * scale };
   });
 }
 

@@ -18,7 +18,7 @@ const PRICES = [
 const COLUMNS = [
   { title: 'Week to' },
   { title: 'Live', isStrong: true },
-  { title: 'Dressed' },
+  { title: 'Dressed', flex: 1.2 },
   { title: 'Head', isMuted: true },
 ];
 

@@ -53,7 +53,7 @@ export default function FuturesTable({ quotes, highlightedQuote }) {
       <DataTable columns={COLUMNS} rows={rows} />
       <AppText variant="caption">
         {changeSince
-          ? `Changes are ${formatChangeSince({ changeSince }, today)}, the last prices saved on this phone.`
+          ? `Changes are against ${formatDate(changeSince, today)}, the previous prices saved on this phone.`
           : 'Changes appear once this phone has saved a second day of prices.'}
       </AppText>
     </Card>

@@ -4,7 +4,6 @@ import Card from '../../../components/Card';
 import CardHeader from '../../../components/CardHeader';
 import ChangeLabel from '../../../components/ChangeLabel';
 import Columns from '../../../components/Columns';
-import Icon from '../../../components/Icon';
 import SourceState from '../../../components/SourceState';
 import { colors, spacing } from '../../../constants/theme';
 import { COMMODITIES } from '../../../domain/signals/commodities';
@@ -51,10 +50,8 @@ function SourceLine({ name, selection }) {
   const today = useToday();
   if (!selection) return null;
   const { commodity, quoteTime } = selection.quote;
-  const { sourceLabel, unit } = COMMODITIES[commodity];
-  return (
-    <AppText variant="caption">{`${name}: ${sourceLabel}, ${unit}, ${formatDate(quoteTime, today)}`}</AppText>
-  );
+  const { sourceLabel } = COMMODITIES[commodity];
+  return <AppText variant="caption">{`${name}: ${sourceLabel}, ${formatDate(quoteTime, today)}`}</AppText>;
 }
 
 function FuturesStrip({ signals, onPress }) {
@@ -65,9 +62,7 @@ function FuturesStrip({ signals, onPress }) {
 
   return (
     <Card onPress={onPress}>
-      <CardHeader title="Futures">
-        <Icon name="chevron-forward" size={18} />
-      </CardHeader>
+      <CardHeader title="Futures" caption="$/cwt, corn $/bu" />
       <Columns gap={spacing.sm}>
         <QuoteColumn commodity="LE" status={cattleFutures.status} selection={live} />
         <QuoteColumn commodity="GF" status={cattleFutures.status} selection={feeder} />

@@ -1,6 +1,7 @@
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import LineChart from '../../../components/charts/LineChart';
-import { seriesColors } from '../../../constants/theme';
+import { seriesColors, spacing } from '../../../constants/theme';
 import { toTime } from '../../../utils/dates';
 import { formatDate, formatDateAs } from '../../../utils/formatDates';
 import { formatUsd } from '../../../utils/formatNumbers';
@@ -23,7 +24,9 @@ export default function PriceHistoryChart({ title, records, dateField, lines }) 
 
   return (
     <>
-      <AppText variant="overline">{title}</AppText>
+      <AppText variant="overline" style={styles.title}>
+        {title}
+      </AppText>
       <LineChart
         series={series}
         summary={`${title}. ${lines[0].label} went from ${describeRecord(records[0])} to ${describeRecord(records.at(-1))}`}
@@ -35,3 +38,7 @@ export default function PriceHistoryChart({ title, records, dateField, lines }) 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.sm },
+});

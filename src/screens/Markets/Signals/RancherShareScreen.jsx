@@ -19,10 +19,10 @@ import { MISSING_VALUE } from './signalText';
 
 const TABLE_MONTH_COUNT = 24;
 const COLUMNS = [
-  { title: 'Month', flex: 1 },
-  { title: 'Share', flex: 1.1, isStrong: true },
-  { title: 'Index', flex: 1.1 },
-  { title: 'Level', flex: 2.2 },
+  { title: 'Month' },
+  { title: 'Share', isStrong: true },
+  { title: 'Index' },
+  { title: 'Level', flex: 2.1 },
 ];
 
 function renderIndexCell(index) {

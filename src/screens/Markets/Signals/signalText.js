@@ -3,6 +3,7 @@ import { formatDate } from '../../../utils/formatDates';
 import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
 import { roundTo } from '../../../utils/numbers';
 
+const NO_BREAK_SPACE = '\u00a0';
 export const MISSING_VALUE = '—';
 
 /** "6.8 points above 5-year average" */
@@ -22,9 +23,9 @@ export function formatQuotePrice({ commodity, last }) {
   return formatUsd(last, COMMODITIES[commodity].fractionDigits);
 }
 
-/** "since Oct 20", or null for a price with no earlier value. */
+/** "vs Oct 20", kept on one line, or null for a price with no earlier value. */
 export function formatChangeSince({ changeSince }, today) {
-  return changeSince && `since ${formatDate(changeSince, today)}`;
+  return changeSince && `vs ${formatDate(changeSince, today)}`.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** Axis ticks are round numbers, so they need cents only between whole dollars. */
