@@ -1,6 +1,7 @@
 // A prefill is `{ value, source }`. `source` tells the user where the value comes from; a default has none.
 import { formatDate } from '../../utils/formatDates';
-import { formatQuoteSource } from '../signals/commodities';
+import { roundTo } from '../../utils/numbers';
+import { COMMODITIES, formatQuoteSource } from '../signals/commodities';
 import { calculateTypicalDaysOnFeed, TYPICAL_GAIN_LABEL } from './dailyGain';
 
 // The weights are a yearling's, because the default 150 days on feed cannot finish a 550 lb calf.
@@ -32,12 +33,12 @@ export function getFeedingPrefills({ typedValues, savedDaysOnFeed, offerWeightLb
   };
 }
 
-/** Converts a `selection` from `selectWindowQuote`, which can be null. */
+/** Converts a `selection` from `selectWindowQuote`, which can be null, to the price as displayed. */
 export function getQuotePrefill(selection, today) {
   if (!selection) return null;
   const { quote } = selection;
   return {
-    value: quote.last,
+    value: roundTo(quote.last, COMMODITIES[quote.commodity].fractionDigits),
     source: `${formatQuoteSource(quote)}, as of ${formatDate(quote.quoteTime, today)}`,
   };
 }

@@ -1,4 +1,5 @@
-import { boolean, object, string } from 'yup';
+import { boolean, object } from 'yup';
+import { MY_CALVES_SCHEMA } from '../auctions/myCalves';
 import { createNumberSchema } from '../numberSchema';
 import { createRangeSchema, WEIGHT_SCHEMA } from './rangeSchemas';
 
@@ -24,9 +25,9 @@ export const OFFER_SCHEMA = object({
   isTwoWaySlide: boolean().required(),
   scaleWeightLb: WEIGHT_SCHEMA,
   shrinkPct: rejectWrongUnit(createRangeSchema(0, 15, '%').optional(), 0.25, 'Two percent is 2, not .02'),
-  headCount: createRangeSchema(1, 10_000, ' head').integer('Enter a whole number'),
+  headCount: MY_CALVES_SCHEMA.fields.headCount,
   deductionsPerHead: createRangeSchema(0, 500, ' dollars a head').optional(),
-  sex: string().required().oneOf(['steer', 'heifer']),
+  sex: MY_CALVES_SCHEMA.fields.sex,
 });
 
 /** Returns `{ value, source }` by input name. `myCalves` is null until the user sets it. */

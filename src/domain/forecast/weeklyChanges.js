@@ -32,7 +32,7 @@ export function getAuctionWeeklyChange(auction, myCalves) {
     sale.saleDate,
     findBucket(sale, headline.bucketKey)?.weightedAvg,
   ]);
-  const label = formatBucketLabel(headline.bucketKey) + (headline.isThin ? ', thin test' : '');
+  const label = formatBucketLabel(headline.bucketKey) + (headline.isThin ? ', thin' : '');
   return getSeriesChange(label, prices);
 }
 

@@ -4,7 +4,7 @@ import CardHeader from '../../components/CardHeader';
 import LineChart from '../../components/charts/LineChart';
 import DataTable from '../../components/DataTable';
 import ChipSelector from '../../components/forms/ChipSelector';
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { groupRangesByWeightClass } from '../../domain/forecast/forecastIssue';
 import { formatUsd } from '../../utils/formatNumbers';
 
@@ -41,7 +41,7 @@ export default function PriceRanges({ ranges }) {
   const [selectedClass, setSelectedClass] = useState(null);
   const group = groups.find(({ weightClass }) => weightClass === selectedClass) ?? groups[0];
   return (
-    <Card>
+    <Card gap={spacing.md}>
       <CardHeader title="Calf price ranges" caption="$/cwt" />
       <ChipSelector
         label="Weight class"

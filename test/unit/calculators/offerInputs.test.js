@@ -28,8 +28,8 @@ describe('offer validation', () => {
     ['shrinkPct', '.02', 'Two percent is 2, not .02'],
     ['shrinkPct', '-2', 'Enter 0 to 15%'],
     ['scaleWeightLb', '60,000', 'Enter 200 to 1,600 lb'],
-    ['headCount', '0', 'Enter 1 to 10,000 head'],
-    ['headCount', '2.5', 'Enter a whole number'],
+    ['headCount', '0', 'Enter a whole number, 1 to 10,000'],
+    ['headCount', '2.5', 'Enter a whole number, 1 to 10,000'],
     ['deductionsPerHead', 'abc', 'Enter a number, like 1,400 or 4.50'],
   ])('rejects %s of %s', (name, text, expectedMessage) => {
     expect(validateOffer({ [name]: text }).errors).toEqual({ [name]: expectedMessage });

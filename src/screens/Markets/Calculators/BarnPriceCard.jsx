@@ -1,12 +1,16 @@
 import AppText from '../../../components/AppText';
-import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import CardHeader from '../../../components/CardHeader';
 import Figure from '../../../components/Figure';
-import { formatBucketLabel, formatSalePeriod } from '../../../domain/auctions/auctionLabels';
+import {
+  formatBucketLabel,
+  formatSalePeriod,
+  formatThinWarning,
+} from '../../../domain/auctions/auctionLabels';
 import { getFeederBucketKey } from '../../../domain/auctions/weightBuckets';
 import { useToday } from '../../../hooks/useClock';
 import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
+import WarningText from '../Auctions/WarningText';
 
 const TITLE = 'At the latest sale';
 
@@ -24,14 +28,12 @@ export default function BarnPriceCard({ calves, price, children }) {
   }
   return (
     <Card>
-      <CardHeader title={TITLE}>
-        {price.isThin ? <Badge label="Thin test" tone="warning" /> : null}
-      </CardHeader>
+      <CardHeader title={TITLE} caption={formatSalePeriod(price, today)} />
       <Figure value={formatUsd(price.bucket.weightedAvg)} unit={`/cwt · ${bucketLabel}`} />
       <AppText variant="caption">
-        {price.auctionName} · {formatSalePeriod(price, today)} · average of {formatNumber(price.bucket.head)}{' '}
-        head
+        Average of {formatNumber(price.bucket.head)} head · {price.auctionName}
       </AppText>
+      {price.isThin ? <WarningText>{formatThinWarning(price.bucket)}</WarningText> : null}
       {children}
     </Card>
   );

@@ -4,22 +4,33 @@ import { calculateBreakEven } from '../../../domain/breakEven';
 import { formatInputNumber } from '../../../domain/calculators/inputValues';
 import { useBreakEvenForm } from '../../../hooks/calculators/useBreakEvenForm';
 import { useAuctions } from '../../../hooks/useAuctions';
+import { useToday } from '../../../hooks/useClock';
 import { useMarketSignals } from '../../../hooks/useMarketSignals';
 import { useSettings } from '../../../hooks/useSettings';
 import { formatUsd } from '../../../utils/formatNumbers';
-import { formatBarnDifference, NO_BARN_PRICE_TEXT } from './barnDifference';
+import { formatDifference, formatSaleReference, NO_BARN_PRICE_TEXT } from './barnDifference';
 import BarnPriceCard from './BarnPriceCard';
 import BreakEvenBreakdown from './BreakEvenBreakdown';
 import BreakEvenFields, { BREAK_EVEN_FIELDS } from './BreakEvenFields';
 import CalculatorScreen from './CalculatorScreen';
 import PriceSensitivityCard from './PriceSensitivityCard';
 
-function buildAnswer(inputs, { maxPricePerCwt, maxPricePerHead, margin }, barnPrice) {
+function describeBarnDifference(maxPricePerCwt, barnPrice, today) {
+  if (!barnPrice) return NO_BARN_PRICE_TEXT;
+  const difference = formatDifference(maxPricePerCwt - barnPrice.bucket.weightedAvg, {
+    fractionDigits: 2,
+    unit: '/cwt',
+  });
+  return `${difference} ${formatSaleReference(barnPrice, today)}`;
+}
+
+function buildAnswer({ inputs, result: { maxPricePerCwt, maxPricePerHead, margin }, barnPrice, today }) {
   if (maxPricePerHead <= 0) {
     return {
       overline: 'No bid at these costs',
-      figure: '$ —',
-      details: [`Feeding loses ${formatUsd(-margin, 0)} a head`, 'before buying the calf.'],
+      figure: formatUsd(margin, 0),
+      unit: 'a head',
+      details: ['Costs take all of the revenue', 'before buying the calf.'],
     };
   }
   return {
@@ -28,12 +39,7 @@ function buildAnswer(inputs, { maxPricePerCwt, maxPricePerHead, margin }, barnPr
     unit: '/cwt',
     details: [
       `${formatUsd(maxPricePerHead)} a head at ${formatInputNumber(inputs.placementWeightLb)} lb`,
-      barnPrice
-        ? formatBarnDifference(maxPricePerCwt - barnPrice.bucket.weightedAvg, {
-            fractionDigits: 2,
-            unit: '/cwt',
-          })
-        : NO_BARN_PRICE_TEXT,
+      describeBarnDifference(maxPricePerCwt, barnPrice, today),
     ],
   };
 }
@@ -42,6 +48,7 @@ function buildAnswer(inputs, { maxPricePerCwt, maxPricePerHead, margin }, barnPr
 export default function BreakEvenScreen({ route }) {
   const offer = route.params?.offer;
   const { settings } = useSettings();
+  const today = useToday();
   const auctions = useAuctions();
   const signals = useMarketSignals();
   const { form, windowQuotes } = useBreakEvenForm({
@@ -61,7 +68,7 @@ export default function BreakEvenScreen({ route }) {
   return (
     <CalculatorScreen
       form={form}
-      answer={inputs && buildAnswer(inputs, result, barnPrice)}
+      answer={inputs && buildAnswer({ inputs, result, barnPrice, today })}
       sources={[signals.cattleFutures, signals.corn, ...auctions.map((auction) => auction.source)]}
       resetMessage="This clears the weights, prices and costs that you typed. Your saved days on feed stay."
     >

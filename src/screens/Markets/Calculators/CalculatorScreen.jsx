@@ -37,14 +37,14 @@ export default function CalculatorScreen({ form, answer, sources, resetMessage, 
   const Answer = isCompact ? AnswerBar : AnswerCard;
   const shownAnswer = answer ?? buildPendingAnswer(form);
 
-  const confirmReset = useEffectEvent(async () => {
+  const confirmReset = useEffectEvent(() => {
     const dialog = {
       title: 'Start over?',
       message: resetMessage,
       confirmLabel: 'Start over',
       isDestructive: true,
     };
-    if (await dialogs.showConfirmDialog(dialog)) form.resetValues();
+    dialogs.showConfirmDialog(dialog).then((isConfirmed) => isConfirmed && form.resetValues());
   });
 
   useLayoutEffect(() => {
@@ -55,7 +55,12 @@ export default function CalculatorScreen({ form, answer, sources, resetMessage, 
 
   return (
     <FormikProvider value={form.formik}>
-      <Screen sources={sources} header={<Answer {...shownAnswer} />}>
+      <Screen
+        // The offline banner is fixed too, so it gives its room to the inputs while the keyboard is open.
+        sources={isKeyboardVisible ? [] : sources}
+        onRefresh={() => Promise.all(sources.map((source) => source.refresh()))}
+        header={<Answer {...shownAnswer} />}
+      >
         {isCompact ? <AnswerDetails details={shownAnswer.details} /> : null}
         <ErrorNotice message={form.saveErrorMessage} />
         {children}

@@ -1,8 +1,9 @@
 import AppText from '../../../components/AppText';
 import DataTable from '../../../components/DataTable';
+import Divider from '../../../components/Divider';
 import Notice from '../../../components/Notice';
 import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
-import { formatBarnDifference } from './barnDifference';
+import { formatDifference } from './barnDifference';
 import { formatPayWeight } from './OfferBreakdown';
 
 const COLUMNS = [
@@ -17,6 +18,7 @@ export default function OfferComparison({ offer, headCount, comparison }) {
   const isUnderBarn = Math.round(differenceUsd) < 0;
   return (
     <>
+      <Divider />
       <DataTable
         columns={COLUMNS}
         rows={[
@@ -27,7 +29,7 @@ export default function OfferComparison({ offer, headCount, comparison }) {
       <Notice
         tone={isUnderBarn ? 'warning' : 'action'}
         icon={isUnderBarn ? 'arrow-down-circle' : 'checkmark-circle'}
-        message={`${formatBarnDifference(differenceUsd)} for the load`}
+        message={`${formatDifference(differenceUsd)} the barn for the load`}
       />
       <AppText variant="caption">
         Both are {formatNumber(headCount)} head at the {formatPayWeight(offer.payWeightLb)} pay weight, before

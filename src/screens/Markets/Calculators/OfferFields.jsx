@@ -19,7 +19,7 @@ export const OFFER_FIELDS = {
     ],
   },
   sex: {
-    label: 'Compare with the barn’s',
+    label: 'Calves',
     options: [
       { value: 'steer', label: 'Steers' },
       { value: 'heifer', label: 'Heifers' },
@@ -50,8 +50,8 @@ export default function OfferFields({ form }) {
   }
 
   const slideDirectionHint = form.values.isTwoWaySlide
-    ? 'Heavy calves lower the price, and light calves raise it.'
-    : 'Heavy calves lower the price. Light calves get the base price.';
+    ? 'Heavy calves lower the price; light ones raise it.'
+    : 'Only heavy calves move the price, downward.';
   return (
     <>
       <Columns>
@@ -74,7 +74,7 @@ export default function OfferFields({ form }) {
         hint="Checkoff, brand inspection, commission"
       />
       <CalculatorField form={form} name="isTwoWaySlide" hint={slideDirectionHint} />
-      <CalculatorField form={form} name="sex" />
+      <CalculatorField form={form} name="sex" hint="Picks the barn price to compare with." />
     </>
   );
 }

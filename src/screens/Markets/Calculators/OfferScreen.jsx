@@ -4,8 +4,9 @@ import { compareOfferWithBarn } from '../../../domain/calculators/barnComparison
 import { calculateOffer } from '../../../domain/offer';
 import { useOfferForm } from '../../../hooks/calculators/useOfferForm';
 import { useAuctions } from '../../../hooks/useAuctions';
+import { useToday } from '../../../hooks/useClock';
 import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
-import { formatBarnDifference, NO_BARN_PRICE_TEXT } from './barnDifference';
+import { formatDifference, formatSaleReference, NO_BARN_PRICE_TEXT } from './barnDifference';
 import BarnPriceCard from './BarnPriceCard';
 import CalculatorScreen from './CalculatorScreen';
 import OfferBreakdown from './OfferBreakdown';
@@ -26,14 +27,16 @@ function evaluateOffer(inputs, auctions) {
   return { inputs, offer, calves, barnPrice, comparison };
 }
 
-function buildAnswer({ inputs, offer, comparison }) {
+function buildAnswer({ inputs, offer, barnPrice, comparison }, today) {
   if (offer.netPerHeadUsd <= 0) return NO_PAYMENT_ANSWER;
   return {
     overline: `The check for ${formatNumber(inputs.headCount)} head`,
     figure: formatUsd(offer.netTotalUsd, 0),
     details: [
       `${formatUsd(offer.netPerHeadUsd)} a head · ${formatUsd(offer.pricePerCwt)}/cwt`,
-      comparison ? formatBarnDifference(comparison.differenceUsd) : NO_BARN_PRICE_TEXT,
+      comparison
+        ? `${formatDifference(comparison.differenceUsd)} ${formatSaleReference(barnPrice, today)}`
+        : NO_BARN_PRICE_TEXT,
     ],
   };
 }
@@ -62,13 +65,14 @@ function OfferResults({ inputs, offer, calves, barnPrice, comparison, onOpenBrea
 }
 
 export default function OfferScreen({ navigation }) {
+  const today = useToday();
   const auctions = useAuctions();
   const form = useOfferForm(OFFER_FIELDS);
   const evaluation = form.inputs && evaluateOffer(form.inputs, auctions);
   return (
     <CalculatorScreen
       form={form}
-      answer={evaluation && buildAnswer(evaluation)}
+      answer={evaluation && buildAnswer(evaluation, today)}
       sources={auctions.map((auction) => auction.source)}
       resetMessage="This clears the offer that you typed."
     >

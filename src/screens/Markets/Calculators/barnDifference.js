@@ -1,11 +1,17 @@
+import { formatDate } from '../../../utils/formatDates';
 import { formatUsd } from '../../../utils/formatNumbers';
 import { roundTo } from '../../../utils/numbers';
 
-/** "$6,644 under the barn", "$2.10/cwt over the barn" or "Even with the barn" */
-export function formatBarnDifference(differenceUsd, { fractionDigits = 0, unit = '' } = {}) {
-  if (roundTo(differenceUsd, fractionDigits) === 0) return 'Even with the barn';
+export const NO_BARN_PRICE_TEXT = 'No barn price for this weight';
+
+/** "$6,644 under", "$2.10/cwt over" or "Even with" */
+export function formatDifference(differenceUsd, { fractionDigits = 0, unit = '' } = {}) {
+  if (roundTo(differenceUsd, fractionDigits) === 0) return 'Even with';
   const amount = formatUsd(Math.abs(differenceUsd), fractionDigits);
-  return `${amount}${unit} ${differenceUsd > 0 ? 'over' : 'under'} the barn`;
+  return `${amount}${unit} ${differenceUsd > 0 ? 'over' : 'under'}`;
 }
 
-export const NO_BARN_PRICE_TEXT = 'No barn price for this weight';
+/** "the Oct 21 sale", "a thin Oct 21 sale" or "the Oct 17 week", for a price from `findLatestPrice`. */
+export function formatSaleReference({ saleDate, isSummary, isThin }, today) {
+  return `${isThin ? 'a thin' : 'the'} ${formatDate(saleDate, today)} ${isSummary ? 'week' : 'sale'}`;
+}
