@@ -38,7 +38,9 @@ export default function AnimalRow({
       <AnimalThumbnail animal={animal} />
       <View style={styles.text}>
         <Row isSpread isWrapping>
-          <AppText variant="heading">{animal.tag}</AppText>
+          <AppText variant="heading" style={styles.tag}>
+            {animal.tag}
+          </AppText>
           {badge ? <Badge {...badge} /> : null}
         </Row>
         <AppText color={colors.secondaryText}>{subtitle}</AppText>
@@ -51,4 +53,5 @@ export default function AnimalRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1 },
+  tag: { maxWidth: '100%' },
 });

@@ -2,6 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import HeaderButton from '../../components/HeaderButton';
 
+const MAX_TITLE_LENGTH = 16;
+
+/** Keeps both ends of a `title` with a long tag, since electronic ids differ only in their last digits. */
+function shortenTitle(title) {
+  return title.length > MAX_TITLE_LENGTH ? `${title.slice(0, 8)}…${title.slice(-5)}` : title;
+}
+
 /** Sets the header's `title`, and its button: Edit for the animal with `editableAnimalId`, or else Cancel. */
 export default function HeaderOptions({ title, editableAnimalId }) {
   const navigation = useNavigation();
@@ -9,7 +16,10 @@ export default function HeaderOptions({ title, editableAnimalId }) {
     const buttonProps = editableAnimalId
       ? { label: 'Edit', onPress: () => navigation.navigate('AnimalForm', { animalId: editableAnimalId }) }
       : { label: 'Cancel', onPress: () => navigation.goBack() };
-    navigation.setOptions({ title, headerRight: () => <HeaderButton {...buttonProps} /> });
+    navigation.setOptions({
+      title: shortenTitle(title),
+      headerRight: () => <HeaderButton {...buttonProps} />,
+    });
   }, [navigation, title, editableAnimalId]);
   return null;
 }

@@ -35,7 +35,7 @@ export default function AnimalFields({ herd, animalId }) {
 
   return (
     <>
-      <TextField name="tag" label="Tag" autoCapitalize="characters" autoCorrect={false} isLarge />
+      <TextField name="tag" label="Tag" autoCapitalize="characters" autoCorrect={false} />
       <ChipField name="sex" label="Sex" options={SEX_OPTIONS} />
       <TextField name="breed" label="Breed" autoCapitalize="words" autoCorrect={false} isOptional />
       <SuggestionChips

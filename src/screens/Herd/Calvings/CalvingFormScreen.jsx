@@ -32,7 +32,7 @@ export default function CalvingFormScreen({ route }) {
 
   return (
     <FormScreen form={form} isLarge>
-      <HeaderOptions title={`Calving · ${dam.tag}`} />
+      <HeaderOptions title={`Calving ${dam.tag}`} />
       <DateField name="date" label="Date" maxDate={today} />
       <CalfSexField />
       <CalfTagField

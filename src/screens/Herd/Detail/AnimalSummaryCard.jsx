@@ -15,7 +15,7 @@ import { formatDate } from '../../../utils/formatDates';
 import AnimalThumbnail from '../AnimalThumbnail';
 
 const THUMBNAIL_SIZE = 96;
-const MAX_LARGE_TAG_LENGTH = 9;
+const MAX_LARGE_TAG_LENGTH = 7;
 
 function EnlargeablePhoto({ animal }) {
   const { photos } = useServices();
@@ -41,17 +41,20 @@ function EnlargeablePhoto({ animal }) {
 
 export default function AnimalSummaryCard({ animal, today }) {
   const { tag, birthDate, photoUri, notes, status } = animal;
+  const isLongTag = tag.length > MAX_LARGE_TAG_LENGTH;
   return (
     <Card gap={spacing.md}>
-      <Row gap={spacing.lg}>
+      <Row gap={spacing.lg} isWrapping>
         {photoUri ? (
           <EnlargeablePhoto animal={animal} />
         ) : (
           <AnimalThumbnail animal={animal} size={THUMBNAIL_SIZE} />
         )}
-        <View style={styles.text}>
+        <View style={[styles.text, isLongTag && styles.fullWidth]}>
           <Row isSpread isWrapping>
-            <AppText variant={tag.length > MAX_LARGE_TAG_LENGTH ? 'heading' : 'figure'}>{tag}</AppText>
+            <AppText variant={isLongTag ? 'heading' : 'figure'} style={styles.tag}>
+              {tag}
+            </AppText>
             {isActive(animal) ? null : <Badge label={STATUS_LABELS[status]} tone="neutral" />}
           </Row>
           <AppText>{describeAnimal(animal, today)}</AppText>
@@ -72,5 +75,7 @@ export default function AnimalSummaryCard({ animal, today }) {
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
+  fullWidth: { flexBasis: '100%', marginTop: spacing.sm },
+  tag: { maxWidth: '100%' },
   photo: { width: '100%', aspectRatio: 1, borderRadius: radii.card, backgroundColor: colors.text },
 });

@@ -26,9 +26,7 @@ export default function WithdrawalBanner({ animal, date, today }) {
         </AppText>
         <AppText color={colors.inverseText}>{`${getWithdrawalLabel(withdrawal)} · ${remainingTime}`}</AppText>
         {meatClearDate && milkClearDate ? (
-          <AppText
-            color={colors.inverseText}
-          >{`Milk withdrawal through ${formatDate(milkClearDate, today)}`}</AppText>
+          <AppText color={colors.inverseText}>{`Milk through ${formatDate(milkClearDate, today)}`}</AppText>
         ) : null}
       </View>
     </Row>

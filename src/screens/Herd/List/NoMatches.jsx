@@ -1,25 +1,30 @@
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import { DEFAULT_FILTER, searchEntries } from '../../../domain/herd/animalSearch';
+import { DEFAULT_FILTER, filterEntries, searchEntries } from '../../../domain/herd/animalSearch';
 import { formatCount } from '../../../utils/formatNumbers';
+
+// The active herd first, then sold and dead animals too.
+const WIDER_FILTERS = [DEFAULT_FILTER, { ...DEFAULT_FILTER, status: null }];
 
 /** Replaces an empty result, and offers the animals that only the filter hides, such as a sold one. */
 export default function NoMatches({ search }) {
   const { query, setQuery, setFilter, entries } = search;
   const searchText = query.trim();
-  const hiddenCount = searchEntries(entries, query).length;
+  const queryMatches = searchEntries(entries, query);
+  const countMatches = (filter) => filterEntries(queryMatches, filter).length;
+  const widerFilter = WIDER_FILTERS.find((filter) => countMatches(filter) > 0);
   return (
     <EmptyState
       icon="search"
       tone="neutral"
       title={searchText ? `No match for “${searchText}”` : 'No animals in this group'}
-      message={hiddenCount > 0 ? 'The filter is hiding other records.' : 'Check the tag, or search by breed.'}
+      message={widerFilter ? 'The filter is hiding other records.' : 'Check the tag, or search by breed.'}
     >
-      {hiddenCount > 0 ? (
+      {widerFilter ? (
         <Button
-          label={`Show ${formatCount(hiddenCount, 'record')}`}
+          label={`Show ${formatCount(countMatches(widerFilter), 'record')}`}
           variant="outline"
-          onPress={() => setFilter({ ...DEFAULT_FILTER, status: null })}
+          onPress={() => setFilter(widerFilter)}
         />
       ) : (
         <Button label="Start over" variant="outline" onPress={() => setQuery('')} />

@@ -24,15 +24,16 @@ const DETAIL_LABELS = {
 export default function TreatmentFields({ herd, date }) {
   const { values, setValues } = useFormikContext();
   const recentProducts = useMemo(() => listRecentProducts(herd), [herd]);
+  const offeredProducts = recentProducts.filter(({ product }) => product !== values.product || !values.dose);
   return (
     <>
       <TextField name="product" label="Product" autoCapitalize="words" autoCorrect={false} />
       <SuggestionChips
         label="Products used before"
-        labels={recentProducts.map(({ product }) => product)}
+        labels={offeredProducts.map(({ product }) => product)}
         text={values.product}
         icon="time-outline"
-        onSelect={(index) => setValues({ ...values, ...toDosageValues(recentProducts[index]) })}
+        onSelect={(index) => setValues({ ...values, ...toDosageValues(offeredProducts[index]) })}
       />
       <Columns>
         <NumberField name="dose" label="Dose" />

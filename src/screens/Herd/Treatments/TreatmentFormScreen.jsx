@@ -32,7 +32,7 @@ export default function TreatmentFormScreen({ route }) {
 
   return (
     <FormScreen form={form}>
-      <HeaderOptions title={treatment ? `Treatment · ${animal.tag}` : `Treat ${animal.tag}`} />
+      <HeaderOptions title={treatment ? 'Edit treatment' : `Treat ${animal.tag}`} />
       <DateField name="date" label="Date" maxDate={today} />
       <TreatmentFields herd={herd} date={form.formik.values.date} />
       {treatment ? (
