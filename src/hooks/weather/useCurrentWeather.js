@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { chooseCurrentLocation } from '../../domain/weather/weatherLocation';
 import { useObservable } from '../useObservable';
 import { useServices } from '../useServices';
@@ -11,13 +12,15 @@ import { usePhonePosition } from './usePhonePosition';
  */
 export function useCurrentWeather() {
   const { weatherSource, networkStatus } = useServices();
-  const { storedLocations } = weatherSource;
   const position = usePhonePosition();
   const isOnline = useObservable(networkStatus);
-  const storedLocation = useObservable(storedLocations)?.current ?? null;
-  const { isFetched } = useQuery({
-    queryKey: ['storedWeatherLocations'],
-    queryFn: storedLocations.loadLocations,
+  const {
+    data: storedLocation = null,
+    isFetched,
+    refetch: rereadStoredLocation,
+  } = useQuery({
+    queryKey: ['storedWeatherLocation'],
+    queryFn: () => weatherSource.readStoredLocation('current'),
     staleTime: Infinity,
   });
 
@@ -28,6 +31,12 @@ export function useCurrentWeather() {
   });
   const forecast = useLocationForecast(position.isGranted && isFetched ? location : null);
   const sources = forecast?.sources ?? [];
+  const fetchTimes = sources.map((source) => source.fetchedAt).join();
+
+  // Each response can replace the stored location.
+  useEffect(() => {
+    rereadStoredLocation();
+  }, [rereadStoredLocation, fetchTimes]);
 
   function refresh() {
     // A fix can take 20 seconds, so pull to refresh does not wait for it.

@@ -1,8 +1,7 @@
 import pLimit from 'p-limit';
 import { isSameLocation } from '../../domain/weather/weatherLocation';
-import { createObservable } from '../observable';
 
-const INDEX_KEY = 'weather/locations';
+const LOCATION_KEY_PREFIX = 'weather/locations/';
 const RESOURCE_NAMES = ['snapshot', 'namedPeriods', 'alerts'];
 
 export const RESOURCE_KEY_PREFIX = 'weather/forecasts/';
@@ -12,32 +11,26 @@ export function buildResourceKey({ locationKey, lat, lon }, resourceName) {
   return `${RESOURCE_KEY_PREFIX}${locationKey}/${lat},${lon}/${resourceName}`;
 }
 
-/**
- * Keeps the cache to one ranch location and one current location. The snapshot is `{ ranch, current }`, the
- * locations that have stored data, and is null until `loadLocations` resolves.
- */
+/** Keeps the cache to one ranch location and one current location. */
 export function createStoredLocations({ cache }) {
-  const { getSnapshot, subscribe, setValue } = createObservable(null);
   const enqueue = pLimit(1);
 
-  async function readLocations() {
-    if (!getSnapshot()) setValue((await cache.readEntry(INDEX_KEY))?.data ?? { ranch: null, current: null });
-    return getSnapshot();
+  /** Resolves to the location of `locationKey` that has stored data, or to null. */
+  async function readStoredLocation(locationKey) {
+    return (await cache.readEntry(LOCATION_KEY_PREFIX + locationKey))?.data ?? null;
   }
 
   /** Records `location`, and removes the entries of the previous one with the same `locationKey`. */
-  function replaceLocation(location) {
+  function replaceStoredLocation(location) {
     return enqueue(async () => {
-      const locations = await readLocations();
-      const previousLocation = locations[location.locationKey];
+      const previousLocation = await readStoredLocation(location.locationKey);
       if (isSameLocation(previousLocation, location)) return;
       if (previousLocation) {
         await cache.removeEntries(RESOURCE_NAMES.map((name) => buildResourceKey(previousLocation, name)));
       }
-      const entry = await cache.writeEntry(INDEX_KEY, { ...locations, [location.locationKey]: location });
-      setValue(entry.data);
+      await cache.writeEntry(LOCATION_KEY_PREFIX + location.locationKey, location);
     });
   }
 
-  return { getSnapshot, subscribe, loadLocations: () => enqueue(readLocations), replaceLocation };
+  return { readStoredLocation, replaceStoredLocation };
 }

@@ -19,7 +19,7 @@ function selectNewer(forecast, previousForecast) {
 /** The forecast and alerts of a location (see `domain/weather/weatherLocation.js`), as separate resources. */
 export function createWeatherSource({ httpClient, cache }) {
   const client = createNwsClient({ httpClient, cache });
-  const storedLocations = createStoredLocations({ cache });
+  const { readStoredLocation, replaceStoredLocation } = createStoredLocations({ cache });
   const lastRequestedLocations = {};
 
   function createResource(location, name, maxAgeMs, loadData) {
@@ -32,7 +32,7 @@ export function createWeatherSource({ httpClient, cache }) {
       if (!isSameLocation(lastRequestedLocations[location.locationKey], location)) {
         throw new UnreachableError(`The location of ${key} was replaced during its request`);
       }
-      await storedLocations.replaceLocation(location);
+      await replaceStoredLocation(location);
       return data;
     }
 
@@ -71,5 +71,11 @@ export function createWeatherSource({ httpClient, cache }) {
     return [getSnapshotResource(location), getNamedPeriodsResource(location), getAlertsResource(location)];
   }
 
-  return { getSnapshotResource, getNamedPeriodsResource, getAlertsResource, listResources, storedLocations };
+  return {
+    getSnapshotResource,
+    getNamedPeriodsResource,
+    getAlertsResource,
+    listResources,
+    readStoredLocation,
+  };
 }
