@@ -5,7 +5,7 @@ import { calculateWindChill } from '../windChill';
 /** The levels of NWS Glasgow's cold advisory for newborn livestock, mildest first. */
 export const COLD_RISK_LEVELS = ['Slight', 'Mild', 'Moderate', 'Severe', 'Extreme'];
 export const COLD_RISK_HOUR_COUNT = 36;
-const WET_WINDOW_HOUR_COUNT = 6;
+export const WET_WINDOW_HOUR_COUNT = 6;
 const FREEZING_F = 32;
 
 function getChillLevel(windChillF) {

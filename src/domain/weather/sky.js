@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../constants/durations';
-import { NIGHT_SKY_COLOR, SKY_STYLES } from '../../constants/skyStyles';
+import { NIGHT_ICON_COLOR, NIGHT_SKY_COLOR, SKY_STYLES } from '../../constants/skyStyles';
 
 // Ordered by consequence, so that "Mostly Sunny then Chance Snow" shows snow.
 const SKY_PATTERNS = [
@@ -16,11 +16,13 @@ const AXIAL_TILT = 23.44 * RADIANS_PER_DEGREE;
 const SOLSTICE_TIME = Date.UTC(2024, 5, 21);
 const YEAR_MS = 365.2422 * DAY_MS;
 
-/** Returns the `{ color, icon }` for a forecast `text` such as "Chance Light Snow". */
+/** Returns the `{ color, icon, iconColor }` for a forecast `text` such as "Chance Light Snow". */
 export function getSkyStyle(text, isDaytime) {
   const skyKind = SKY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'unknown';
-  const { dayColor, dayIcon, nightIcon } = SKY_STYLES[skyKind];
-  return isDaytime ? { color: dayColor, icon: dayIcon } : { color: NIGHT_SKY_COLOR, icon: nightIcon };
+  const { dayColor, dayIcon, nightIcon, iconColor } = SKY_STYLES[skyKind];
+  return isDaytime
+    ? { color: dayColor, icon: dayIcon, iconColor }
+    : { color: NIGHT_SKY_COLOR, icon: nightIcon, iconColor: NIGHT_ICON_COLOR };
 }
 
 /** Accurate to about 20 minutes, which is enough to choose between the sun and the moon. */

@@ -19,7 +19,7 @@ function AlertCheckStatus({ source, hasAlerts, currentTime }) {
       <Notice
         icon="help-circle"
         message="Could not check for weather alerts"
-        detail={checkAge && `Last checked ${checkAge}. There may be new ones.`}
+        detail={checkAge ? `Last checked ${checkAge}` : 'Pull down to try again'}
       />
     );
   }

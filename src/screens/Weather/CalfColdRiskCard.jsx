@@ -9,6 +9,7 @@ import {
   assessCalfColdRisk,
   COLD_RISK_HOUR_COUNT,
   COLD_RISK_LEVELS,
+  WET_WINDOW_HOUR_COUNT,
 } from '../../domain/weather/calfColdRisk';
 import { formatTemperature } from '../../domain/weather/temperature';
 import { formatWeekdayTime } from '../../domain/weather/timestamps';
@@ -19,7 +20,7 @@ function describeRisk({ start, windChillF, precipIn }, isUnderway, units) {
   const startText = isUnderway ? 'starting now' : `from ${formatWeekdayTime(start)}`;
   const windChill = formatTemperature(windChillF, units);
   if (precipIn === null) return `Steady wind chill of ${windChill} or colder, ${startText}.`;
-  return `Wet and cold ${startText}: ${formatNumber(precipIn, 2)} in of moisture in 6 hours, with a steady wind chill of ${windChill}.`;
+  return `Wet and cold ${startText}: ${formatNumber(precipIn, 2)} in of moisture in ${WET_WINDOW_HOUR_COUNT} hours, with a steady wind chill of ${windChill}.`;
 }
 
 /** Renders nothing while the risk is under Mild. */

@@ -12,6 +12,8 @@ import { formatNumber, formatPercent } from '../../utils/formatNumbers';
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 48;
 const AMOUNT_LABEL_HEIGHT = 26;
+// A tenth of an inch must not fill the chart in a dry week.
+const MIN_SCALE_IN = 0.25;
 
 function describeDay(day) {
   return [
@@ -23,16 +25,21 @@ function describeDay(day) {
     .join(', ');
 }
 
-/** One day as a bar, which is full at `scaleIn`. */
-export function MoistureDayColumn({ day, scaleIn }) {
-  const barHeight = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * day.precipIn) / scaleIn);
+function getBarHeight(precipIn, maxPrecipIn) {
+  return Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * precipIn) / Math.max(MIN_SCALE_IN, maxPrecipIn));
+}
+
+/** One day as a bar. `maxPrecipIn` is the amount of the wettest day, which sets the height of the plot. */
+export function MoistureDayColumn({ day, maxPrecipIn }) {
+  const barHeight = getBarHeight(day.precipIn ?? 0, maxPrecipIn);
+  const plotHeight = getBarHeight(maxPrecipIn, maxPrecipIn) + AMOUNT_LABEL_HEIGHT;
   return (
     <View
       accessible
       aria-label={`${formatDateAs(day.date, 'EEEE')}: ${describeDay(day)}`}
       style={styles.column}
     >
-      <View style={styles.plot}>
+      <View style={[styles.plot, { height: plotHeight }]}>
         <AppText variant="captionStrong">{formatAmount(day.precipIn, day.isAmountComplete)}</AppText>
         <View style={[styles.bar, { height: barHeight }, day.precipIn > 0 && styles.wetBar]} />
       </View>
@@ -63,7 +70,6 @@ export function MoistureDayRow({ day }) {
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: 'center' },
   plot: {
-    height: MAX_BAR_HEIGHT + AMOUNT_LABEL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,

@@ -10,16 +10,13 @@ import { formatInches, formatSnowInches, hasSnow } from '../../domain/weather/pr
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MoistureDayColumn, MoistureDayRow } from './MoistureDay';
 
-// A tenth of an inch must not fill the chart in a dry week.
-const MIN_SCALE_IN = 0.25;
-
 /** The chance and the amount of precipitation for five days, as the content of a card. */
 export default function MoistureOutlook({ hours }) {
   const isLargeText = useIsLargeText();
   const days = buildPrecipitationOutlook(hours);
   const isAmountComplete = days.every((day) => day.isAmountComplete);
   const totals = { precipIn: sumKnownValues(days, 'precipIn'), snowIn: sumKnownValues(days, 'snowIn') };
-  const scaleIn = Math.max(MIN_SCALE_IN, max(days, (day) => day.precipIn) ?? 0);
+  const maxPrecipIn = max(days, (day) => day.precipIn) ?? 0;
 
   return (
     <>
@@ -37,14 +34,14 @@ export default function MoistureOutlook({ hours }) {
       ) : (
         <Row gap={0} align="flex-start">
           {days.map((day) => (
-            <MoistureDayColumn key={day.date} day={day} scaleIn={scaleIn} />
+            <MoistureDayColumn key={day.date} day={day} maxPrecipIn={maxPrecipIn} />
           ))}
         </Row>
       )}
       {hasSnow(totals) ? (
         <Row gap={spacing.xs}>
           <Icon name="snow" size={16} color={colors.water} />
-          <AppText variant="label">{formatSnowInches(totals.snowIn)} of snow in all</AppText>
+          <AppText variant="label">{formatSnowInches(totals.snowIn)} of snow expected</AppText>
         </Row>
       ) : null}
       {isAmountComplete ? null : (

@@ -18,7 +18,7 @@ export default function NamedPeriodRow({ period }) {
   return (
     <>
       <ListRow
-        leading={<Icon name={sky.icon} size={24} color={sky.color} />}
+        leading={<Icon name={sky.icon} size={24} color={sky.iconColor} />}
         title={period.name}
         subtitle={period.summary}
         trailing={

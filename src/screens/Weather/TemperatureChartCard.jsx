@@ -17,6 +17,8 @@ import { formatDateAs } from '../../utils/formatDates';
 import { formatNumber } from '../../utils/formatNumbers';
 
 const CHART_HOUR_COUNT = 48;
+// A time label at the right edge would touch the lowest temperature label.
+const UNLABELLED_HOUR_COUNT = 3;
 const MEASURES = [
   { label: 'Temperature', color: colors.action, getTempF: (hour) => hour.tempF },
   { label: 'Wind chill', color: colors.water, isDashed: true, getTempF: calculateWindChill },
@@ -51,7 +53,9 @@ export default function TemperatureChartCard({ hours: upcomingHours }) {
   const series = buildSeries(hours, units);
   if (hours.length < 2 || series.length === 0) return null;
 
-  const tickIndexes = [...hours.keys()].filter((index) => getLocalHour(hours[index].start) % 12 === 0);
+  const tickIndexes = [...hours.keys()]
+    .slice(0, -UNLABELLED_HOUR_COUNT)
+    .filter((index) => getLocalHour(hours[index].start) % 12 === 0);
   return (
     <Card>
       <CardHeader title={`Next ${hours.length} hours`} caption={`°${units}`} />
@@ -62,6 +66,7 @@ export default function TemperatureChartCard({ hours: upcomingHours }) {
         formatX={(index) => formatWeekdayTime(hours[index].start)}
         formatXTick={(index) => formatTick(hours[index])}
         formatY={formatDegrees}
+        highlightX={0}
         height={170}
       />
     </Card>
