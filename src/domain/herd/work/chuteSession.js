@@ -1,0 +1,113 @@
+// The open chute session is `metadata.chuteSession`, so that it commits atomically with each animal:
+//
+// { products, date, dateConfirmedOn, isCalvesOnly, shouldCastrate, animalIds, receipts }
+//
+// `dateConfirmedOn` is the day on which the user chose `date`. `animalIds` has one id for each confirmation.
+// `receipts` (see `groupTreatment.js`) are the newest few, newest first, each with `isNewAnimal`.
+import { UserFacingError } from '../../errors';
+import { addAnimals, deleteAnimal } from '../animalChanges';
+import { applyChange, getAnimal } from '../changes';
+import { findSameDayTreatment, treatGroup, undoGroupTreatment } from './groupTreatment';
+
+// The manifest is rewritten at every commit, so the undo history is bounded.
+const MAX_RECEIPT_COUNT = 20;
+
+const saveSession = (chuteSession) => ({ metadata: { chuteSession } });
+
+function getSession({ metadata }) {
+  if (!metadata.chuteSession) throw new UserFacingError('This chute session has been finished.');
+  return metadata.chuteSession;
+}
+
+export function startChuteSession(_herd, { products, date, isCalvesOnly, shouldCastrate }, { today }) {
+  const options = { products, date, isCalvesOnly, shouldCastrate };
+  return saveSession({ ...options, dateConfirmedOn: today, animalIds: [], receipts: [] });
+}
+
+export function finishChuteSession() {
+  return saveSession(null);
+}
+
+export function countChuteAnimals({ animalIds }) {
+  return new Set(animalIds).size;
+}
+
+/** True once the day has changed, when the user must say on which date further animals are treated. */
+export function isChuteDateStale({ dateConfirmedOn }, today) {
+  return dateConfirmedOn !== today;
+}
+
+export function setChuteDate(_herd, date, context) {
+  return saveSession({ ...getSession(context), date, dateConfirmedOn: context.today });
+}
+
+/** Whether a typed tag may resolve to the `entry`. With `isCalvesOnly`, a cow's number finds her calf. */
+export function isExpectedInChute({ isCalvesOnly }, { animal, isCalf }) {
+  return !isCalvesOnly || isCalf || (animal.birthDate === null && animal.sex !== 'cow');
+}
+
+/** Returns why treating `animal` in `session` would be a repeat, or null. */
+export function getRepeatWarning(session, animal) {
+  if (session.animalIds.includes(animal.id)) return 'Already through the chute';
+  const treatment = findSameDayTreatment(animal, session.products, session.date);
+  return treatment ? `Already had ${treatment.product} on this date` : null;
+}
+
+function recordAnimal(herd, { animalId, shouldCastrate, isNewAnimal }, context) {
+  const session = getSession(context);
+  if (isChuteDateStale(session, context.today)) {
+    throw new UserFacingError('The day has changed. Choose the treatment date first.');
+  }
+  const { products, date } = session;
+  const input = { animalIds: [animalId], products, date, castratedIds: shouldCastrate ? [animalId] : [] };
+  const { changedAnimals, receipts } = treatGroup(herd, input, context);
+  return {
+    changedAnimals,
+    ...saveSession({
+      ...session,
+      animalIds: [...session.animalIds, animalId],
+      receipts: [{ ...receipts[0], isNewAnimal }, ...session.receipts].slice(0, MAX_RECEIPT_COUNT),
+    }),
+  };
+}
+
+/** Treats one animal in the open session. A repeat is refused without `isRepeatConfirmed`. */
+export function treatInChute(herd, { animalId, shouldCastrate, isRepeatConfirmed }, context) {
+  const repeatWarning = getRepeatWarning(getSession(context), getAnimal(herd, animalId));
+  if (repeatWarning && !isRepeatConfirmed) throw new UserFacingError(`${repeatWarning}.`);
+  return recordAnimal(herd, { animalId, shouldCastrate, isNewAnimal: false }, context);
+}
+
+/** Adds an animal that is not in the records, and treats it in the open session. */
+export function addAndTreatInChute(herd, { tag, sex }, context) {
+  const addition = addAnimals(herd, [{ tag, sex }], context);
+  const animalId = addition.changedAnimals[0].id;
+  return recordAnimal(applyChange(herd, addition), { animalId, isNewAnimal: true }, context);
+}
+
+/** True when `animal` has nothing but what `addAndTreatInChute` gave it. */
+function isUnchangedSinceAdded(animal, { treatmentIds }) {
+  const hasEdits = animal.breed || animal.birthDate || animal.photoUri || animal.damId || animal.notes;
+  return !hasEdits && animal.calvings.length === 0 && animal.treatments.length === treatmentIds.length;
+}
+
+/** Takes back the latest confirmation of `animalId`. An animal that the confirmation added is deleted. */
+export function undoInChute(herd, animalId, context) {
+  const session = getSession(context);
+  const receipt = session.receipts.find((other) => other.animalId === animalId);
+  if (!receipt) throw new UserFacingError('That has already been undone.');
+
+  const animal = herd.get(animalId);
+  const shouldDelete = receipt.isNewAnimal && animal && isUnchangedSinceAdded(animal, receipt);
+  const idIndex = session.animalIds.lastIndexOf(animalId);
+  return {
+    ...(shouldDelete
+      ? deleteAnimal(herd, { animalId }, context)
+      : undoGroupTreatment(herd, [receipt], context)),
+    ...saveSession({
+      ...session,
+      animalIds: session.animalIds.filter((_id, index) => index !== idIndex),
+      receipts: session.receipts.filter((other) => other !== receipt),
+    }),
+  };
+}
