@@ -1,0 +1,64 @@
+import { useRef, useState } from 'react';
+import { isActive } from '../../domain/herd/records';
+import {
+  addAndTreatInChute,
+  getRepeatWarning,
+  isExpectedInChute,
+  treatInChute,
+  undoInChute,
+} from '../../domain/herd/work/chuteSession';
+import { useCommit } from './useCommit';
+import { useTagLookup } from './useTagLookup';
+
+// `isChosen` marks a tag picked from the suggestions, and `newSex` the sex of an animal that is to be added.
+const BLANK_ENTRY = { text: '', isChosen: false, newSex: null, shouldCastrate: null, undoneTag: null };
+
+/** The animal that is being entered in the chute `session`, and the actions on it. */
+export function useChuteEntry(herd, session) {
+  const [entry, setEntry] = useState(BLANK_ENTRY);
+  const inputRef = useRef(null);
+  const { runCommit, isPending, errorMessage } = useCommit();
+  const lookup = useTagLookup(herd, entry.text, {
+    isEligible: isActive,
+    isExpected: (candidate) => entry.isChosen || isExpectedInChute(session, candidate),
+  });
+  const animal = lookup.match?.animal;
+  const canCastrate = session.shouldCastrate && animal?.sex === 'bull';
+  const shouldCastrate = canCastrate && (entry.shouldCastrate ?? lookup.match.isCalf);
+
+  function clearEntry() {
+    // A tag typed while the previous one was being saved is kept.
+    setEntry((current) => (current === entry ? BLANK_ENTRY : current));
+    inputRef.current?.focus();
+  }
+
+  function treatAnimal({ isRepeatConfirmed = false } = {}) {
+    return animal
+      ? runCommit(treatInChute, { animalId: animal.id, shouldCastrate, isRepeatConfirmed }, clearEntry)
+      : runCommit(addAndTreatInChute, { tag: entry.text.trim(), sex: entry.newSex }, clearEntry);
+  }
+
+  function undoAnimal(animalId) {
+    const undoneTag = herd.get(animalId)?.tag;
+    return runCommit(undoInChute, animalId, () => setEntry((current) => ({ ...current, undoneTag })));
+  }
+
+  return {
+    ...lookup,
+    text: entry.text,
+    newSex: entry.newSex,
+    undoneTag: entry.undoneTag,
+    repeatWarning: animal ? getRepeatWarning(session, animal) : null,
+    canCastrate,
+    shouldCastrate,
+    inputRef,
+    isPending,
+    errorMessage,
+    setText: (text) => setEntry({ ...BLANK_ENTRY, text }),
+    chooseTag: (text) => setEntry({ ...BLANK_ENTRY, text, isChosen: true }),
+    setOptions: (options) => setEntry({ ...entry, ...options }),
+    clearEntry,
+    treatAnimal,
+    undoAnimal,
+  };
+}

@@ -1,0 +1,12 @@
+import { describeDose, joinDetails } from '../../../../domain/herd/animalText';
+
+/** "2 mL SC · 21-day meat withdrawal · lot 4471" */
+export function describeProduct(product) {
+  const { meatWithdrawalDays, milkWithdrawalDays, lotNumber } = product;
+  return joinDetails([
+    describeDose(product),
+    meatWithdrawalDays > 0 ? `${meatWithdrawalDays}-day meat withdrawal` : 'no meat withdrawal',
+    milkWithdrawalDays > 0 && `${milkWithdrawalDays}-day milk`,
+    lotNumber && `lot ${lotNumber}`,
+  ]);
+}
