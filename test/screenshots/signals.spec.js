@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { clickButton, openApp, saveScreenshot, waitForText } from '../support/browserActions';
 
 const PREVIOUS_DAY = '2026-10-21T09:30:00-06:00';
@@ -21,6 +21,12 @@ async function saveTiles(page, name, expectedText) {
   await waitForText(page, expectedText);
   await page.getByText('Choice cutout').evaluate((element) => element.scrollIntoView());
   await saveScreenshot(page, name, expectedText);
+}
+
+/** A chart draws at a default width until it has been measured. */
+async function waitForChartLayout(page, name) {
+  const chart = page.getByRole('img', { name });
+  await expect(chart.locator('svg')).toHaveAttribute('width', String((await chart.boundingBox()).width));
 }
 
 test('tiles and futures', async ({ page }) => {
@@ -46,6 +52,7 @@ test('a finish month beyond the last row', async ({ page }) => {
 test('rancher share, offline', async ({ page }) => {
   await openAppOnSecondDay(page, { offline: true });
   await clickButton(page, SHARE_TILE);
+  await waitForChartLayout(page, /^Rancher share by month/);
   await saveScreenshot(page, 'signals-share-offline', 'Latest 24 months');
 });
 

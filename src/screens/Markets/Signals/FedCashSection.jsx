@@ -16,7 +16,7 @@ const PRICES = [
   { label: 'Dressed', field: 'dressedAvg' },
 ];
 const COLUMNS = [
-  { title: 'Week to' },
+  { title: 'Ended' },
   { title: 'Live', isStrong: true },
   { title: 'Dressed', flex: 1.2 },
   { title: 'Head', isMuted: true },
