@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants/theme';
 import { useAction } from '../hooks/useAction';
@@ -8,12 +9,25 @@ import ScreenFrame from './ScreenFrame';
 /**
  * A scrolling page of cards, between an optional fixed `header` and `footer`. With `sources` from
  * `useRemoteData` it has the offline banner, and pull to refresh, which `onRefresh` can replace.
+ * A change of `scrollResetKey` scrolls to the top.
  */
-export default function Screen({ sources = [], onRefresh, header, footer, gap = spacing.md, children }) {
+export default function Screen({
+  sources = [],
+  onRefresh,
+  header,
+  footer,
+  gap = spacing.md,
+  scrollResetKey,
+  children,
+}) {
   const { runAction, isPending } = useAction();
   const { scrollViewRef, contentRef } = useFocusedInputScroll();
   const refreshSources = onRefresh ?? (() => Promise.all(sources.map((source) => source.refresh())));
   const isRefreshable = sources.length > 0 || Boolean(onRefresh);
+
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ y: 0, animated: false });
+  }, [scrollViewRef, scrollResetKey]);
 
   return (
     <ScreenFrame footer={footer}>

@@ -5,10 +5,16 @@ import { waitForDelay } from '../../src/utils/scheduling';
 // Each exceeds one timer of a tab change: the mocked native animation (16 ms), then the navigator's (32 ms).
 const TAB_TRANSITION_DELAYS_MS = [20, 40];
 
+/** Does not await the handler, which may itself be waiting for a dialog. */
+async function pressElement(element) {
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
+
 /** Presses the control with `role` and the accessible `name`, once it appears. */
 export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await pressElement(await screen.findByRole(role, { name }));
 }
 
 export function pressButton(name) {
@@ -16,8 +22,7 @@ export function pressButton(name) {
 }
 
 export async function pressDialogButton(name) {
-  const button = within(await screen.findByTestId('dialog')).getByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await pressElement(within(await screen.findByTestId('dialog')).getByRole('button', { name }));
 }
 
 export async function waitForTabTransition() {
@@ -27,7 +32,7 @@ export async function waitForTabTransition() {
 }
 
 export async function openTab(name) {
-  await act(async () => fireEvent.press(screen.getByLabelText(`${name} tab`)));
+  await pressElement(screen.getByLabelText(`${name} tab`));
   await waitForTabTransition();
 }
 

@@ -24,7 +24,7 @@ export default function ChartFrame({ summary, width, height, onLayout, findSelec
       onResponderMove={trackTouch}
       onResponderRelease={clearTouch}
       onResponderTerminate={clearTouch}
-      style={{ height }}
+      style={[styles.frame, { height }]}
     >
       <View style={styles.content}>
         <Svg width={width} height={height}>
@@ -43,6 +43,8 @@ export default function ChartFrame({ summary, width, height, onLayout, findSelec
 }
 
 const styles = StyleSheet.create({
+  // The first frame is drawn before the width is measured.
+  frame: { overflow: 'hidden' },
   // Touches must target the frame itself, because locationX is relative to the touched view.
   content: { position: 'absolute', width: '100%', pointerEvents: 'none' },
 });

@@ -13,6 +13,7 @@ export default function FormScreen({
   onSaved,
   secondaryButton,
   isLarge,
+  scrollResetKey,
   children,
 }) {
   const footer = (
@@ -32,7 +33,7 @@ export default function FormScreen({
   );
   return (
     <FormikProvider value={form.formik}>
-      <Screen gap={spacing.lg} footer={footer}>
+      <Screen gap={spacing.lg} footer={footer} scrollResetKey={scrollResetKey}>
         {children}
       </Screen>
     </FormikProvider>

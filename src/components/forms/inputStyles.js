@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, radii, spacing, touchTargets } from '../../constants/theme';
 
 /** The outline shared by text inputs and by buttons that open a picker. */
 export const inputStyles = StyleSheet.create({
   box: {
-    minHeight: 52,
+    minHeight: touchTargets.large,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
