@@ -21,7 +21,7 @@ function waitForTiles(page) {
 
 async function saveLoadedHome(page, name) {
   await waitForTiles(page);
-  await saveScreenshot(page, name, /Rimrock’s score/);
+  await saveScreenshot(page, name, 'out of 100');
 }
 
 test('home in winter', async ({ page }) => {
@@ -55,6 +55,16 @@ test('an iced gauge', async ({ page }) => {
 test('no home county', async ({ page }) => {
   await openRange(page, { seed: 'empty' });
   await saveScreenshot(page, 'range-home-no-county', 'Which county');
+});
+
+test('a suggested county', async ({ page }) => {
+  await openRange(page);
+  await page.evaluate(() => {
+    const key = Object.keys(localStorage).find((name) => name.endsWith('settings'));
+    localStorage.setItem(key, localStorage.getItem(key).replace('30067', ''));
+  });
+  await openRange(page);
+  await saveScreenshot(page, 'range-home-suggestion', 'Use Park County');
 });
 
 test('slow and failed sources', async ({ page }) => {

@@ -1,5 +1,6 @@
-// A "summary" is the text of one condition: `{ figure, unit, meaning, tone, detail, dateText, trend }`.
-// A condition without a measurement has `{ absence, detail }` instead.
+// A "summary" is the text of one condition: `{ figure, unit, meaning, tone, dateText }`, with an optional `note`
+// and `trend` for its tile and `detail` for its screen. A condition without a measurement has
+// `{ absence, detail }` instead.
 import { DROUGHT_CLASSES } from '../../constants/droughtClasses';
 import { formatDate, formatDateAs } from '../../utils/formatDates';
 import { formatNumber, formatPercent } from '../../utils/formatNumbers';
@@ -35,7 +36,7 @@ function summarizeSnowpack(condition, today) {
   if (seasons.length === 0) {
     return {
       absence: 'No snow station in this county',
-      detail: 'Snow is measured in the mountains. Try the county upstream of you.',
+      detail: 'Try the mountain county upstream of you.',
     };
   }
   if (asOf === null) {
@@ -72,7 +73,7 @@ function summarizePrecipitation({ value, asOf, totalIn, normalIn, months }, toda
     figure: formatPercent(value),
     unit: isCurrentYear ? 'of normal since Oct 1' : `of normal, ${waterYear} water year`,
     detail: `${formatInches(totalIn, 2)} fell from October through ${formatDateAs(asOf, 'MMMM')}. Normal is ${formatInches(normalIn, 2)}.`,
-    dateText: `through ${formatDateAs(asOf, 'MMMM')}`,
+    dateText: `through ${formatDateAs(asOf, 'MMM')}`,
     trend: months.map(getMonthPercentOfNormal),
   };
 }
@@ -84,7 +85,8 @@ function summarizeForage(
   return {
     ...describeLevel('forage', classifyPercentile(value)),
     figure: formatNumber(value),
-    unit: 'of 100, Rimrock’s score',
+    unit: 'out of 100',
+    note: 'Scored by Rimrock from satellite data',
     detail: `${formatNumber(poundsPerAcre)} lb an acre grew through ${formatDate(asOf, today)}, more than in ${lowerYearCount} of ${baselineYearCount} earlier years.`,
     dateText: isSeasonFinished(year, today) ? `${year} season` : formatDate(asOf, today),
     trend: years.map((record) => record.poundsPerAcre),
@@ -101,6 +103,7 @@ function summarizeStreamflow({ value, asOf, gauge, bound, flowCfs, history }, to
   if (asOf === null) return { absence: 'Gauge iced over or not reporting', detail: gauge.name };
 
   const summary = {
+    note: gauge.name,
     detail: `${gauge.name} ran ${formatFlow(flowCfs)}.`,
     dateText: formatDate(asOf, today),
     trend: history.flowsCfs.slice(0, history.flowsCfs.findLastIndex((flow) => flow !== null) + 1),
@@ -110,7 +113,7 @@ function summarizeStreamflow({ value, asOf, gauge, bound, flowCfs, history }, to
       ...summary,
       figure: formatFlow(flowCfs),
       unit: 'daily flow',
-      meaning: 'Too new to rank',
+      meaning: 'Too few years to rank',
       tone: 'neutral',
     };
   }

@@ -2,6 +2,7 @@
 // of the water year, with null for a missing day. `normalsIn` is the 1991-2020 median from NRCS. `mediansIn`
 // is the median of the ten previous water years, and is null until those are downloaded.
 import { group, max, mean, median, range } from 'd3-array';
+import { SNOW_STATIONS } from '../../constants/snowStations';
 import { roundTo } from '../../utils/numbers';
 import { getWaterYearDate, getWaterYearStart, listWaterYearDates } from './waterYear';
 
@@ -123,12 +124,14 @@ export function buildSnowpackHistory({ seasons, dayIndex, baseline }) {
   };
 }
 
-/** Returns each station's `{ triplet, valueIn, percentOfMedian }` on the date of the county figure. */
+/** Returns the county's stations, each with its `valueIn` and `percentOfMedian` on the date of the figure. */
 export function listStationValues({ seasons, dayIndex, baseline }) {
-  return seasons.map((season) => {
+  return SNOW_STATIONS.flatMap((station) => {
+    const season = seasons.find(({ triplet }) => triplet === station.triplet);
+    if (!season) return [];
     const valueIn = season.valuesIn[dayIndex] ?? null;
     const medianIn = season[BASELINE_FIELDS[baseline]]?.[dayIndex];
     const percentOfMedian = valueIn === null ? null : calculatePercentOfMedian(valueIn, medianIn);
-    return { triplet: season.triplet, valueIn, percentOfMedian };
+    return { ...station, valueIn, percentOfMedian };
   });
 }

@@ -13,9 +13,9 @@ import { buildBaselineSeries, buildSeries } from './historyChart';
 
 const COLUMNS = [
   { title: 'Month', flex: 1.25 },
-  { title: 'Fell', isStrong: true, flex: 0.8 },
+  { title: 'Fell', isStrong: true, flex: 0.75 },
   { title: 'Normal', isMuted: true, flex: 1.15 },
-  { title: 'Share' },
+  { title: 'Percent', flex: 1.2 },
 ];
 
 function PrecipitationChart({ condition }) {

@@ -5,7 +5,6 @@ import LineChart from '../../../components/charts/LineChart';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import { RANGE_METRICS } from '../../../constants/rangeMetrics';
-import { SNOW_STATIONS } from '../../../constants/snowStations';
 import { formatInches } from '../../../domain/range/formatRange';
 import { buildSnowpackHistory, listStationValues } from '../../../domain/range/snowpack';
 import { getWaterYearDate } from '../../../domain/range/waterYear';
@@ -42,8 +41,7 @@ function SnowpackChart({ condition }) {
   );
 }
 
-function StationRow({ triplet, valueIn, percentOfMedian }) {
-  const { name, elevationFt } = SNOW_STATIONS.find((station) => station.triplet === triplet);
+function StationRow({ name, elevationFt, valueIn, percentOfMedian }) {
   const comparison = percentOfMedian === null ? '' : ` · ${formatPercent(percentOfMedian)} of median`;
   return (
     <ListRow

@@ -32,11 +32,7 @@ export default function ConditionTile({ condition, onPress }) {
           <AppText variant="captionStrong" color={tones[summary.tone].color}>
             {summary.meaning}
           </AppText>
-          {condition.gauge ? (
-            <AppText variant="caption" numberOfLines={2}>
-              {condition.gauge.name}
-            </AppText>
-          ) : null}
+          {summary.note ? <AppText variant="caption">{summary.note}</AppText> : null}
         </View>
       )}
       <View style={styles.footer}>

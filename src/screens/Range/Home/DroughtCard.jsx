@@ -37,11 +37,11 @@ export default function DroughtCard({ condition, onPress }) {
   return (
     <Card onPress={onPress}>
       <View>
-        <AppText variant="caption">{`${condition.source} · ${summary.dateText}`}</AppText>
         <Row isSpread isWrapping>
-          <AppText variant="figureSmall">{summary.figure}</AppText>
+          <AppText variant="caption">{`${condition.source} · ${summary.dateText}`}</AppText>
           <Badge label={summary.unit} tone={summary.tone} />
         </Row>
+        <AppText variant="figureSmall">{summary.figure}</AppText>
       </View>
       <DroughtScale selectedCode={condition.value} />
       <AppText variant="label">{summary.meaning}</AppText>
