@@ -5,8 +5,10 @@ import ChipRow from '../../components/ChipRow';
 import SearchBox from '../../components/forms/SearchBox';
 import { spacing } from '../../constants/theme';
 import { DEFAULT_FILTER, filterEntries } from '../../domain/herd/animalSearch';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatNumber } from '../../utils/formatNumbers';
 
+const SEARCH_LABEL = 'Search tag or breed';
 const FILTER_CHIPS = [
   { label: 'In withdrawal', field: 'isInWithdrawal', value: true, isDanger: true },
   { label: 'Cows', field: 'sex', value: 'cow' },
@@ -42,10 +44,16 @@ function buildChips(entries, filter, hasStatusChips) {
 /** The search box and the filter checkboxes ("Cows 142") of a `search` from `useAnimalSearch`. */
 export default function AnimalSearchControls({ search, hasStatusChips }) {
   const { query, setQuery, filter, setFilter, entries } = search;
+  const isLargeText = useIsLargeText();
   const chips = useMemo(() => buildChips(entries, filter, hasStatusChips), [entries, filter, hasStatusChips]);
   return (
     <View style={styles.controls}>
-      <SearchBox label="Search tag or breed" value={query} onChange={setQuery} />
+      <SearchBox
+        label={SEARCH_LABEL}
+        placeholder={isLargeText ? 'Tag or breed' : SEARCH_LABEL}
+        value={query}
+        onChange={setQuery}
+      />
       <ChipRow isScrolling aria-label="Filters">
         {chips.map(({ label, count, isSelected, isDanger, nextFilter }) => (
           <Chip
