@@ -5,7 +5,7 @@ import { parsePdfValue } from './pdfSyntax';
 // The longest weekly summary decodes to less than 1 MB.
 const MAX_DECODED_BYTES = 8 * 1024 * 1024;
 // Deflate expands about 1,000 times at most, so one chunk cannot run far past the limit.
-const INFLATE_CHUNK_BYTES = 8 * 1024;
+const INFLATE_CHUNK_BYTES = 512;
 const INITIAL_WINDOW_BYTES = 512;
 const OBJECT_HEADER_PATTERN = /^\s*(\d+) \d+ obj/;
 const OBJECT_END_PATTERN = /endobj|stream\r?\n/;
@@ -46,12 +46,19 @@ export function createByteReader(bytes) {
     return { objectNumber: Number(header[1]), value, streamOffset: offset + text.length };
   }
 
-  /** Returns the decoded stream of an object from `readObject`, one character for each byte. */
-  function readStream({ value: dictionary, streamOffset }, length) {
-    if (!/^\s*endstream/.test(readText(streamOffset + length, 16))) {
+  /**
+   * Opens the stream of an object from `readObject`. The returned `readPrefix(minLength)` decodes at least that
+   * many bytes, or the whole stream, and returns them as one character each.
+   */
+  function openStream({ value: dictionary, streamOffset }, length) {
+    const endOffset = streamOffset + length;
+    if (!Number.isInteger(length) || length < 0 || !/^\s*endstream/.test(readText(endOffset, 16))) {
       throw new ParseError(`PDF stream at offset ${streamOffset} does not end after Length ${length}`);
     }
-    if (!dictionary.Filter) return readText(streamOffset, length);
+    if (!dictionary.Filter) {
+      const plainText = readText(streamOffset, length);
+      return () => plainText;
+    }
     if (String(dictionary.Filter) !== 'FlateDecode' || dictionary.DecodeParms) {
       throw new ParseError(`Unsupported PDF stream filter ${dictionary.Filter}`);
     }
@@ -62,13 +69,16 @@ export function createByteReader(bytes) {
       countDecodedBytes(chunk.length);
       text += strFromU8(chunk, true);
     });
-    const endOffset = streamOffset + length;
-    for (let offset = streamOffset; offset < endOffset; offset += INFLATE_CHUNK_BYTES) {
-      const chunkEnd = Math.min(offset + INFLATE_CHUNK_BYTES, endOffset);
-      inflater.push(bytes.subarray(offset, chunkEnd), chunkEnd === endOffset);
-    }
-    return text;
+    let offset = streamOffset;
+    return function readPrefix(minLength = Infinity) {
+      while (offset < endOffset && text.length < minLength) {
+        const chunk = bytes.subarray(offset, Math.min(offset + INFLATE_CHUNK_BYTES, endOffset));
+        offset += chunk.length;
+        inflater.push(chunk, offset === endOffset);
+      }
+      return text;
+    };
   }
 
-  return { readText, readTextThrough, readObject, readStream };
+  return { readText, readTextThrough, readObject, openStream };
 }

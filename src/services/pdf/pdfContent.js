@@ -2,7 +2,7 @@ import { ParseError } from '../sourceErrors';
 import { decodeHexString, decodeLiteralString } from './pdfSyntax';
 
 // Colour, line width, leading and rendering mode: operators that neither move nor change the text.
-const STYLE_OPERATORS = String.raw`(?:[-\d. ]{1,60}(?:rg|RG|TL|Tr|[wgG])\s){0,8}`;
+const STYLE_OPERATORS = String.raw`(?:[-\d. ]{1,60}(?:rg|RG|TL|Tr|[wgG])\s){0,8}?`;
 const NUMBER = String.raw`(-?[\d.]{1,16})`;
 const STRING = String.raw`(?:\(([^\\()]*(?:\\[^][^\\()]*)*)\)|<([\da-fA-F\s]*)>)`;
 // Groups: font name, x, y, and the body of a literal or a hexadecimal string.

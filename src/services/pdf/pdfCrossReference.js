@@ -25,10 +25,12 @@ function readStream(reader, offset) {
   if (trailer.Type !== 'XRef' || trailer.W.some((width) => width > MAX_FIELD_WIDTH)) {
     throw new ParseError(`No PDF cross-reference stream at offset ${offset}`);
   }
-  const entries = reader.readStream(object, trailer.Length);
+  // Only the first entries are needed: the remainder, most of the stream, locates accessibility tags.
+  const readPrefix = reader.openStream(object, trailer.Length);
   const [typeWidth, offsetWidth, generationWidth] = trailer.W;
 
   function readField(startIndex, width) {
+    const entries = readPrefix(startIndex + width);
     let value = 0;
     for (let index = 0; index < width; index += 1)
       value = value * 256 + entries.charCodeAt(startIndex + index);

@@ -36,7 +36,8 @@ export function openPdfDocument(bytes) {
 
   function readStreamText(reference) {
     const object = readObject(reference);
-    return reader.readStream(object, resolveValue(object.value.Length));
+    const readPrefix = reader.openStream(object, resolveValue(object.value.Length));
+    return readPrefix();
   }
 
   /** Returns the page dictionaries in order, each with its own or its inherited `Resources`. */
