@@ -17,7 +17,7 @@ const TABLE_MODELS = [
     slope: -0.055,
     head: 60,
   },
-  { className: 'HEIFERS', weights: [350, 800], price: 492, slope: -0.053, head: 230 },
+  { className: 'HEIFERS', weights: [350, 800], price: 492, slope: -0.053, head: 190 },
   {
     className: 'HEIFERS',
     grade: 'Medium and Large 1-2',

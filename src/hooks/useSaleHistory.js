@@ -29,13 +29,14 @@ export function useSaleHistory(auctions) {
   return auctions.map((auction, index) => ({ ...auction, sales: queries[index].data ?? auction.sales }));
 }
 
-/** Returns `{ lots, comments }` of a sale, undefined while it is read, and null when it cannot be read. */
-export function useSaleDetail({ id, fetchedAt }) {
+/** Returns `{ lots, comments }` of a sale, or null until they are read. */
+export function useSaleDetail(saleId) {
   const { marketSource } = useServices();
-  const { data, isError } = useQuery({
-    queryKey: ['saleDetail', id, fetchedAt],
-    queryFn: () => marketSource.readSaleDetail(id),
+  useReloadOnSavedSale();
+  const { data } = useQuery({
+    queryKey: [QUERY_SCOPE, 'detail', saleId],
+    queryFn: () => marketSource.readSaleDetail(saleId),
     ...STORED_QUERY_OPTIONS,
   });
-  return isError ? null : data;
+  return data ?? null;
 }

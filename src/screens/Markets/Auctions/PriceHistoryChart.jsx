@@ -23,6 +23,8 @@ const PERIOD_OPTIONS = [
 ];
 const SHORTEST_PERIOD_DAYS = PERIOD_OPTIONS[0].value;
 const MAX_MARKER_COUNT = 30;
+// The price axis reaches this far around the latest price, so that a few cents do not look like a swing.
+const MIN_AXIS_MARGIN = 0.025;
 
 function buildSeries(auctions, isInPeriod) {
   return auctions
@@ -63,6 +65,7 @@ export default function PriceHistoryChart({ auctions, bucketKey }) {
   const newestTime = toTime(newestDate);
   const getAgeDays = (date) => (newestTime - toTime(date)) / DAY_MS;
   const series = buildSeries(auctions, ({ saleDate }) => getAgeDays(saleDate) <= periodDays);
+  const latestPrice = series[0].points.at(-1).y;
   const tickPattern = periodDays === SHORTEST_PERIOD_DAYS ? 'MMM d' : 'MMM ’yy';
   return (
     <Card>
@@ -72,8 +75,9 @@ export default function PriceHistoryChart({ auctions, bucketKey }) {
         summary={`Price history of ${formatBucketLabel(bucketKey)}: ${series.map(describeSeries).join('; ')}`}
         formatX={(time) => formatDate(toDateString(time), today)}
         formatXTick={(time) => formatDateAs(time, tickPattern)}
-        formatY={formatUsd}
-        formatYTick={(price) => formatUsd(price, Number.isInteger(price) ? 0 : 2)}
+        formatY={(price) => formatUsd(price)}
+        formatYTick={(price) => formatUsd(price, 0)}
+        yInclude={[latestPrice * (1 - MIN_AXIS_MARGIN), latestPrice * (1 + MIN_AXIS_MARGIN)]}
       />
       {series.length === 1 ? <ChartLegend series={series} /> : null}
       {series.every(({ points }) => points.length === 1) ? (

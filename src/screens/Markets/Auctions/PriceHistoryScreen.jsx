@@ -64,7 +64,7 @@ function EarlierSalesButton({ auctions }) {
         onPress={loadEarlierSales}
       />
       <AppText variant="caption" align="center">
-        Downloads four more sales for each auction, about 0.3 MB a sale.
+        Four more for each auction, about 0.3 MB a sale
       </AppText>
     </>
   );
@@ -89,9 +89,9 @@ export default function PriceHistoryScreen({ route }) {
         <SegmentedControl label="Auctions shown" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
       ) : null}
       <PriceHistoryChart auctions={shownAuctions} bucketKey={bucketKey} />
+      <EarlierSalesButton auctions={shownAuctions} />
       {bucket ? <ValueOfGainCard sale={sale} bucketKey={bucketKey} /> : null}
       <RecentPrices auctions={shownAuctions} />
-      <EarlierSalesButton auctions={shownAuctions} />
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ function CommentsCard({ comments }) {
 
 /** One class of one sale. Feeder and slaughter cattle are different markets, so each has its own chart and table. */
 export default function SaleResults({ auction, sale, cattleClass, archivedSales }) {
-  const detail = useSaleDetail(sale);
+  const detail = useSaleDetail(sale.id);
   const bucketGroups = CATEGORIES.map((category) =>
     sale.buckets.filter((bucket) => bucket.class === cattleClass && bucket.category === category),
   ).filter((buckets) => buckets.length > 0);
