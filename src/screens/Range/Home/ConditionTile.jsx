@@ -16,7 +16,7 @@ export default function ConditionTile({ condition, onPress }) {
 
   return (
     <Card isTile gap={spacing.xs} onPress={onPress}>
-      <Row gap={6}>
+      <Row gap={6} style={styles.header}>
         <Icon name={icon} size={17} color={color} />
         <AppText variant="label">{title}</AppText>
       </Row>
@@ -46,6 +46,8 @@ export default function ConditionTile({ condition, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  // "Precipitation" needs part of the padding to stay on one line at 320 pt.
+  header: { marginRight: -spacing.sm },
   absence: { gap: spacing.xs, paddingTop: spacing.xs },
   footer: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs },
 });

@@ -17,11 +17,7 @@ function DroughtScale({ selectedCode }) {
           <View
             style={[styles.swatch, { backgroundColor: color }, code === selectedCode && styles.selected]}
           />
-          <AppText
-            variant={code === selectedCode ? 'captionStrong' : 'caption'}
-            align="center"
-            maxFontSizeMultiplier={1.2}
-          >
+          <AppText variant={code === selectedCode ? 'captionStrong' : 'caption'} align="center">
             {code}
           </AppText>
         </View>
@@ -50,7 +46,8 @@ export default function DroughtCard({ condition, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  step: { flex: 1, gap: spacing.xs },
+  // A step grows from the width of its label, so that "None" stays on one line with large text.
+  step: { flexGrow: 1, gap: spacing.xs },
   swatch: { height: 12, marginVertical: 2, borderRadius: radii.pill },
   selected: { height: 16, marginVertical: 0, borderWidth: 2, borderColor: colors.text },
 });
