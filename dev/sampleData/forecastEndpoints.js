@@ -49,9 +49,15 @@ function buildSupplyTable(weekOf) {
       formatDate(date, weekOf),
       Math.round(11_000 + 2500 * getSampleNoise(date, 'receipts')),
       roundTo(565 + 15 * getSampleNoise(date, 'weight'), 1),
+      Math.round(58 + 5 * getSampleNoise(date, 'steers')),
+      Math.round(35 + 10 * getSampleNoise(date, 'weaned')),
     ];
   });
-  return { title: 'Sample calf supply', columns: ['Week of', 'Head sold', 'Avg lb'], rows };
+  return {
+    title: 'Sample calf supply',
+    columns: ['Week of', 'Head sold', 'Avg lb', 'Steers, %', 'Weaned, %'],
+    rows,
+  };
 }
 
 function buildIssue(weekOf) {

@@ -20,6 +20,14 @@ test('offer', async ({ page }) => {
   await saveScreenshot(page, 'calculators-break-even-from-offer', 'A feedlot can pay up to');
 });
 
+test('offer in the space above a small phone’s keyboard', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 370 });
+  await openApp(page);
+  await clickButton(page, 'Check an offer');
+  await typeOffer(page, SPOKEN_OFFER);
+  await saveScreenshot(page, 'calculators-offer-compact', 'under the Oct 21 sale');
+});
+
 test('offer in the wrong units', async ({ page }) => {
   await openApp(page);
   await clickButton(page, 'Check an offer');

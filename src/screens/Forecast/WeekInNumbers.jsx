@@ -11,6 +11,8 @@ import { useSettings } from '../../hooks/useSettings';
 import { useWindowQuotes } from '../../hooks/useWindowQuotes';
 import WeeklyChangeRow from './WeeklyChangeRow';
 
+const PRICE_UNIT = '$/cwt';
+
 function buildAuctionRow(auction, myCalves) {
   return {
     title: auction.name,
@@ -24,8 +26,7 @@ function buildAuctionRow(auction, myCalves) {
 function buildFuturesRow(commodity, source, selection) {
   const { name, unit, fractionDigits } = COMMODITIES[commodity];
   return {
-    title: name,
-    unit,
+    title: unit === PRICE_UNIT ? name : `${name}, ${unit}`,
     fractionDigits,
     source,
     getChange: (futures) => getQuoteWeeklyChange(futures, selection),
@@ -57,7 +58,7 @@ export default function WeekInNumbers({ auctions, signals }) {
     buildFuturesRow('ZC', signals.corn, corn),
   ];
   return (
-    <ListCard title="This week in numbers">
+    <ListCard title="This week in numbers" caption={PRICE_UNIT}>
       {rows.map(({ route, ...row }) => (
         <WeeklyChangeRow
           key={row.title}

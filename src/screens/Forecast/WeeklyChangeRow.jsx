@@ -22,7 +22,6 @@ export default function WeeklyChangeRow({
   title,
   source,
   getChange,
-  unit = '$/cwt',
   fractionDigits = 2,
   emptyText = 'No price reported',
   onPress,
@@ -42,9 +41,7 @@ export default function WeeklyChangeRow({
   }
 
   const { label, price, date, change, changeSince } = weeklyChange;
-  const comparisonText = changeSince
-    ? ` against ${formatDate(changeSince, today)}`
-    : ', no earlier week saved';
+  const comparisonText = changeSince ? ` vs ${formatDate(changeSince, today)}` : ', no earlier week saved';
   return (
     <Touchable onPress={onPress} style={[styles.row, !isLargeText && styles.horizontal]}>
       <View style={!isLargeText && styles.description}>
@@ -56,7 +53,6 @@ export default function WeeklyChangeRow({
         <View style={!isLargeText && styles.figures}>
           <AppText variant="title" isTabular>
             {formatUsd(price, fractionDigits)}
-            <AppText variant="caption">{unit.replace('$', '')}</AppText>
           </AppText>
           <ChangeLabel change={change} fractionDigits={fractionDigits} />
         </View>

@@ -30,7 +30,7 @@ describe('the tab', () => {
 
   test('without a feed shows the dated changes and one line', async () => {
     await renderApp({ platform: createFakePlatform({ config: { forecastUrl: null } }), tab: 'Forecast' });
-    expect(await screen.findByText('Oct 18 against Oct 11')).toBeOnTheScreen();
+    expect(await screen.findByText('Oct 18 vs Oct 11')).toBeOnTheScreen();
     expect(screen.getByText('No forecast publication is connected.')).toBeOnTheScreen();
   });
 

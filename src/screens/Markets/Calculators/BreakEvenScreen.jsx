@@ -30,7 +30,7 @@ function buildAnswer({ inputs, result: { maxPricePerCwt, maxPricePerHead, margin
       overline: 'No bid at these costs',
       figure: formatUsd(margin, 0),
       unit: 'a head',
-      details: ['Costs take all of the revenue', 'before buying the calf.'],
+      details: ['That is before buying the calf.', 'Costs take all of the revenue.'],
     };
   }
   return {
@@ -75,7 +75,7 @@ export default function BreakEvenScreen({ route }) {
       {offer ? (
         <Notice
           icon="call"
-          message={`The offer is ${formatUsd(offer.pricePerCwt)}/cwt at ${formatInputNumber(offer.weightLb)} lb`}
+          message={`Offer: ${formatUsd(offer.pricePerCwt)}/cwt at ${formatInputNumber(offer.weightLb)} lb`}
           detail="Your saved weight and days on feed are kept."
         />
       ) : null}

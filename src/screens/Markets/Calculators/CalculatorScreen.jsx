@@ -19,7 +19,7 @@ function buildPendingAnswer({ fields, values, errors }) {
   return {
     overline: `${verb} ${fields[name].label.toLowerCase()}`,
     figure: '$ —',
-    details: ['The answer appears as you type.', 'It needs no signal.'],
+    details: ['This works with no signal.', 'The answer appears as you type.'],
   };
 }
 
@@ -61,7 +61,7 @@ export default function CalculatorScreen({ form, answer, sources, resetMessage, 
         onRefresh={() => Promise.all(sources.map((source) => source.refresh()))}
         header={<Answer {...shownAnswer} />}
       >
-        {isCompact ? <AnswerDetails details={shownAnswer.details} /> : null}
+        {isLargeText ? <AnswerDetails details={shownAnswer.details} /> : null}
         <ErrorNotice message={form.saveErrorMessage} />
         {children}
       </Screen>

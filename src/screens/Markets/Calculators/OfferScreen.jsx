@@ -16,7 +16,7 @@ import OfferFields, { OFFER_FIELDS } from './OfferFields';
 const NO_PAYMENT_ANSWER = {
   overline: 'Check the offer',
   figure: 'No payment',
-  details: ['The slide and the deductions', 'take the whole price.'],
+  details: ['Check the weights and the slide.', 'Nothing is left of the base price.'],
 };
 
 function evaluateOffer(inputs, auctions) {
