@@ -22,7 +22,7 @@ test('no feed', async ({ page }) => {
 });
 
 const STATES = {
-  loading: { scenario: { all: 'slow' }, expectedText: 'Loading…' },
+  loading: { scenario: { all: 'slow' }, expectedText: 'This week in numbers' },
   empty: { scenario: { offline: '' }, expectedText: 'Nothing saved yet' },
   unavailable: { scenario: { all: 'malformed' }, expectedText: 'Source unavailable' },
 };

@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import Card from '../../components/Card';
+import CardHeader from '../../components/CardHeader';
 import ListCard from '../../components/ListCard';
+import SkeletonCard from '../../components/SkeletonCard';
+import SourceState from '../../components/SourceState';
 import {
   getAuctionWeeklyChange,
   getCutoutWeeklyChange,
@@ -11,6 +15,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { useWindowQuotes } from '../../hooks/useWindowQuotes';
 import WeeklyChangeRow from './WeeklyChangeRow';
 
+const TITLE = 'This week in numbers';
 const PRICE_UNIT = '$/cwt';
 
 function buildAuctionRow(auction, myCalves) {
@@ -32,6 +37,23 @@ function buildFuturesRow(commodity, source, selection) {
     getChange: (futures) => getQuoteWeeklyChange(futures, selection),
     route: { screen: 'Futures', params: { commodity } },
   };
+}
+
+/** One state for the whole card while none of `sources` has data, instead of the same line in every row. */
+function NoDataCard({ sources }) {
+  if (sources.some((source) => source.status === 'loading')) return <SkeletonCard title={TITLE} hasChart />;
+  const combinedSource = {
+    data: null,
+    status: sources.some((source) => source.status === 'offline') ? 'offline' : 'unavailable',
+    isFetching: sources.some((source) => source.isFetching),
+    refresh: () => sources.forEach((source) => source.refresh()),
+  };
+  return (
+    <Card gap={0}>
+      <CardHeader title={TITLE} />
+      <SourceState source={combinedSource} title={TITLE} layout="screen" />
+    </Card>
+  );
 }
 
 /** Week-over-week changes that the app computes from its stored market data. Each row opens its screen. */
@@ -57,8 +79,11 @@ export default function WeekInNumbers({ auctions, signals }) {
     buildFuturesRow('GF', signals.cattleFutures, feeder),
     buildFuturesRow('ZC', signals.corn, corn),
   ];
+  const sources = rows.map((row) => row.source);
+  if (sources.every((source) => source.data === null)) return <NoDataCard sources={sources} />;
+
   return (
-    <ListCard title="This week in numbers" caption={PRICE_UNIT}>
+    <ListCard title={TITLE} caption={PRICE_UNIT}>
       {rows.map(({ route, ...row }) => (
         <WeeklyChangeRow
           key={row.title}

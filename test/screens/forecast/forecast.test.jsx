@@ -40,6 +40,13 @@ describe('the tab', () => {
     expect(await screen.findByText('Boxed beef')).toBeOnTheScreen();
   });
 
+  test('on a first launch offline says what to do', async () => {
+    const platform = createFakePlatform();
+    platform.network.setOnline(false);
+    await renderApp({ platform, tab: 'Forecast' });
+    expect(await screen.findByRole('button', { name: 'Retry This week in numbers' })).toBeOnTheScreen();
+  });
+
   test('a row opens its screen in Markets', async () => {
     await openForecast();
     await pressButton(/^Live Cattle/);
