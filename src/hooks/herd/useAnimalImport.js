@@ -5,8 +5,8 @@ import { useServices } from '../useServices';
 import { useFileTask } from './useFileTask';
 
 /**
- * The steps of an import into `herd`. `preview` is `{ fileName, table, mapping, answers, questions, rows, plan }`
- * once a file is read, and `addedCount` is a number once its animals are saved.
+ * The steps of an import into `herd`. Once a file is read, `preview` is `{ fileNumber, fileName, table, mapping,
+ * answers, questions, rows, plan }`. `addedCount` is a number once its animals are saved.
  */
 export function useAnimalImport(herd) {
   const { herdFiles, haptics } = useServices();
@@ -33,7 +33,8 @@ export function useAnimalImport(herd) {
   function pickFile() {
     return updatePreview(async () => {
       const spreadsheet = await herdFiles.pickSpreadsheet();
-      return spreadsheet && { ...spreadsheet, answers: {}, questions: [] };
+      const fileNumber = (preview?.fileNumber ?? 0) + 1;
+      return spreadsheet && { ...spreadsheet, fileNumber, answers: {}, questions: [] };
     });
   }
 

@@ -3,6 +3,13 @@ import { addDaysToDate, toDateString, toTime } from '../../../utils/dates';
 
 const REMINDER_DAY_COUNT = 30;
 
+export const COUNT_LABELS = {
+  animalCount: 'Animals',
+  calvingCount: 'Calvings',
+  treatmentCount: 'Treatments',
+  photoCount: 'Photos',
+};
+
 export function countRecords(animals) {
   return {
     animalCount: animals.length,

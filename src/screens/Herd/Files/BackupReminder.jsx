@@ -20,7 +20,7 @@ export default function BackupReminder() {
     <Notice
       icon="archive-outline"
       message="Time for a backup"
-      detail="Some records have gone 30 days without one."
+      detail="Your changes have waited 30 days."
       onPress={() => navigation.navigate('Backup')}
     />
   );

@@ -49,7 +49,7 @@ export default function BackupScreen() {
           <ListRow
             icon="folder-open"
             title="Restore from a backup file"
-            subtitle="You see what is in it before anything changes"
+            subtitle="You see what is in it first"
             onPress={backup.pickBackup}
           />
         </ListCard>

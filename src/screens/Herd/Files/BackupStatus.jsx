@@ -1,13 +1,17 @@
+import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import CardHeader from '../../../components/CardHeader';
+import Divider from '../../../components/Divider';
 import EmptyState from '../../../components/EmptyState';
-import { colors } from '../../../constants/theme';
-import { countRecords, listAnimalsChangedSince } from '../../../domain/herd/backup/backupStatus';
+import Figure from '../../../components/Figure';
+import Row from '../../../components/Row';
+import { colors, spacing } from '../../../constants/theme';
+import { COUNT_LABELS, countRecords, listAnimalsChangedSince } from '../../../domain/herd/backup/backupStatus';
 import { useToday } from '../../../hooks/useClock';
 import { toDateString } from '../../../utils/dates';
 import { formatDate } from '../../../utils/formatDates';
-import { formatCount } from '../../../utils/formatNumbers';
+import { formatCount, formatNumber } from '../../../utils/formatNumbers';
 import SummaryHero from './SummaryHero';
 
 function describeChanges(herd, lastBackupAt) {
@@ -18,15 +22,25 @@ function describeChanges(herd, lastBackupAt) {
     : 'Every animal is in it.';
 }
 
-function describeContents(herd) {
-  const { animalCount, calvingCount, treatmentCount, photoCount } = countRecords([...herd.values()]);
-  const parts = [
-    formatCount(animalCount, 'animal'),
-    formatCount(calvingCount, 'calving'),
-    formatCount(treatmentCount, 'treatment'),
-    formatCount(photoCount, 'photo'),
-  ];
-  return `${parts.join(', ')} and your settings.`;
+function BackupContents({ herd }) {
+  const counts = countRecords([...herd.values()]);
+  return (
+    <Card gap={spacing.md}>
+      <CardHeader title="All in one file" caption="With your settings" />
+      <Row isSpread isWrapping gap={spacing.md}>
+        {Object.entries(COUNT_LABELS).map(([name, label]) => (
+          <View key={name} accessible>
+            <Figure value={formatNumber(counts[name])} />
+            <AppText variant="caption">{label}</AppText>
+          </View>
+        ))}
+      </Row>
+      <Divider />
+      <AppText color={colors.secondaryText}>
+        Save it off this phone: to iCloud Drive, Google Drive or a computer. It is not encrypted.
+      </AppText>
+    </Card>
+  );
 }
 
 /** When `herd` was last backed up and what a backup would hold. `herd` is null when it cannot be read. */
@@ -52,13 +66,7 @@ export default function BackupStatus({ herd, lastBackupAt }) {
         value={dateText ?? 'None yet'}
         detail={describeChanges(herd, lastBackupAt)}
       />
-      <Card>
-        <CardHeader title="One file holds everything" />
-        <AppText>{describeContents(herd)}</AppText>
-        <AppText color={colors.secondaryText}>
-          Save it off this phone: to iCloud Drive, Google Drive or a computer. It is not encrypted.
-        </AppText>
-      </Card>
+      <BackupContents herd={herd} />
     </>
   );
 }

@@ -5,7 +5,8 @@ import Card from '../../../components/Card';
 import CardHeader from '../../../components/CardHeader';
 import FieldLayout from '../../../components/forms/FieldLayout';
 import Select from '../../../components/forms/Select';
-import { spacing } from '../../../constants/theme';
+import Row from '../../../components/Row';
+import { colors, spacing } from '../../../constants/theme';
 import { describeColumns } from '../../../domain/herd/csv/csvTable';
 import { IMPORT_FIELDS } from '../../../domain/herd/csv/importColumns';
 
@@ -13,19 +14,18 @@ const NO_COLUMN_OPTION = { value: null, label: 'Not in this file' };
 const MAX_LISTED_COLUMN_COUNT = 8;
 
 function MappingSummary({ columns, mapping }) {
-  const usedText = IMPORT_FIELDS.filter(({ name }) => mapping[name] !== null)
-    .map(({ name, label }) => {
-      const header = columns[mapping[name]].label;
-      return header.toLowerCase() === label.toLowerCase() ? label : `${label} (“${header}”)`;
-    })
-    .join(', ');
   const unusedLabels = columns
     .filter((_, index) => !Object.values(mapping).includes(index))
     .map(({ label }) => label);
   const overflowCount = unusedLabels.length - MAX_LISTED_COLUMN_COUNT;
   return (
     <>
-      <AppText>{usedText}</AppText>
+      {IMPORT_FIELDS.filter(({ name }) => mapping[name] !== null).map(({ name, label }) => (
+        <Row key={name} accessible isSpread isWrapping>
+          <AppText color={colors.secondaryText}>{label}</AppText>
+          <AppText variant="bodyStrong">{columns[mapping[name]].label}</AppText>
+        </Row>
+      ))}
       {unusedLabels.length > 0 ? (
         <AppText variant="caption">
           Not imported: {unusedLabels.slice(0, MAX_LISTED_COLUMN_COUNT).join(', ')}
@@ -45,7 +45,7 @@ export default function ColumnMapping({ preview, onChange }) {
   if (!isEditing) {
     return (
       <Card>
-        <CardHeader title="Columns" />
+        <CardHeader title="Columns" caption="In your file" />
         <MappingSummary columns={columns} mapping={mapping} />
         <Button label="Change columns" variant="outline" onPress={() => setIsEditing(true)} />
       </Card>

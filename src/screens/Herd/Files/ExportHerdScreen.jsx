@@ -56,13 +56,13 @@ function ExportOptions({ herd, navigation }) {
         {TABLES.map(renderRow)}
       </ListCard>
       <Notice
-        message="Opens in Excel, Numbers and Google Sheets"
+        message="Tags stay as you wrote them"
         detail="A tag like 007 or 3-12 gets an apostrophe in front, so that it is not turned into a number or a date."
       />
       <Notice
         tone="water"
         icon="archive"
-        message="Moving to a new phone? Make a backup."
+        message="New phone? Make a backup"
         detail="Only a backup brings back treatments, calvings and photos."
         onPress={() => navigation.navigate('Backup')}
       />

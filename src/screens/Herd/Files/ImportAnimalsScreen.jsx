@@ -13,7 +13,7 @@ function ImportSteps({ herd, onDone }) {
   const { task, preview, addedCount, pickFile } = animalImport;
 
   if (!preview) return <ImportIntroduction task={task} onPickFile={pickFile} />;
-  if (addedCount === null) return <ImportPreview animalImport={animalImport} />;
+  if (addedCount === null) return <ImportPreview key={preview.fileNumber} animalImport={animalImport} />;
   return (
     <Screen>
       <EmptyState

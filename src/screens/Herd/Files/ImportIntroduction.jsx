@@ -24,7 +24,7 @@ export default function ImportIntroduction({ task, onPickFile }) {
         message="A calving book, a cow list or an export from herd software."
       />
       <ListCard>
-        <ListRow icon="save" title="Save it as CSV" subtitle="In Excel, choose Save As and then CSV UTF-8." />
+        <ListRow icon="save" title="Save it as CSV" subtitle="In Excel: Save As, then CSV UTF-8." />
         <ListRow
           icon="pricetag"
           title="One row for each animal"

@@ -46,9 +46,8 @@ export default function ImportPreview({ animalImport }) {
 
   const header = (
     <View style={styles.header}>
-      <ImportSummary preview={preview} />
-      <ImportQuestions preview={preview} onAnswer={animalImport.answerQuestion} />
-      <ColumnMapping key={preview.fileName} preview={preview} onChange={animalImport.setColumn} />
+<ImportSummary preview={preview}><ImportQuestions preview={preview} onAnswer={animalImport.answerQuestion} /></ImportSummary>
+      <ColumnMapping preview={preview} onChange={animalImport.setColumn} />
       {hasBothLists ? (
         <SegmentedControl
           label="Rows"

@@ -11,7 +11,8 @@ function describeRows({ animals, existingCount, rejectedRows }) {
   ]);
 }
 
-export default function ImportSummary({ preview }) {
+/** The result of the `preview` in figures, then `children`, then what the import cannot carry over. */
+export default function ImportSummary({ preview, children }) {
   const { fileName, mapping, plan } = preview;
   const animalCount = plan.animals.length;
   return (
@@ -21,6 +22,7 @@ export default function ImportSummary({ preview }) {
         value={animalCount > 0 ? formatCount(animalCount, 'animal') : 'Nothing to add'}
         detail={describeRows(plan)}
       />
+      {children}
       {mapping.tag === null ? (
         <Notice tone="warning" message="Choose the column that holds the tags." />
       ) : null}
@@ -34,7 +36,7 @@ export default function ImportSummary({ preview }) {
       {plan.unlinkedDamCount > 0 ? (
         <Notice
           message={`No dam matches for ${formatCount(plan.unlinkedDamCount, 'animal')}`}
-          detail="Her tag goes in the notes. Import your cows first to link them."
+          detail="The dam’s tag goes in the notes. To link them, import your cows first."
         />
       ) : null}
       {plan.birthYearCount > 0 ? (

@@ -5,18 +5,11 @@ import DataTable from '../../../components/DataTable';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import { spacing } from '../../../constants/theme';
-import { countRecords, listAnimalsChangedSince } from '../../../domain/herd/backup/backupStatus';
+import { COUNT_LABELS, countRecords, listAnimalsChangedSince } from '../../../domain/herd/backup/backupStatus';
 import { formatCount, formatNumber } from '../../../utils/formatNumbers';
 import { formatTimestamp } from './formatTimestamp';
 import SummaryHero from './SummaryHero';
 import TaskFooter from './TaskFooter';
-
-const COUNT_LABELS = {
-  animalCount: 'Animals',
-  calvingCount: 'Calvings',
-  treatmentCount: 'Treatments',
-  photoCount: 'Photos',
-};
 
 function ReplacementNotice({ herd, createdAt }) {
   const changedCount = listAnimalsChangedSince(herd, createdAt).length;
@@ -26,7 +19,7 @@ function ReplacementNotice({ herd, createdAt }) {
       message="This replaces your whole herd and your settings."
       detail={
         changedCount > 0
-          ? `You added or changed ${formatCount(changedCount, 'animal')} after it was made. Those changes, and any withdrawal dates in them, are not in it.`
+          ? `It lacks your later changes to ${formatCount(changedCount, 'animal')}, and any withdrawal dates among them.`
           : null
       }
     />
@@ -68,7 +61,7 @@ export default function RestorePreview({ backup, herd }) {
       {isReplacing ? <ReplacementNotice herd={herd} createdAt={candidate.createdAt} /> : null}
       <Card>
         <DataTable
-          columns={[{ title: 'Records' }, { title: 'Now' }, { title: 'After' }]}
+          columns={[{ title: 'Records', flex: 1.3 }, { title: 'Now', isMuted: true }, { title: 'After', isStrong: true }]}
           rows={Object.entries(COUNT_LABELS).map(([name, label]) => ({
             key: name,
             cells: [
