@@ -7,7 +7,11 @@ import EmptyState from '../../../components/EmptyState';
 import Figure from '../../../components/Figure';
 import Row from '../../../components/Row';
 import { colors, spacing } from '../../../constants/theme';
-import { COUNT_LABELS, countRecords, listAnimalsChangedSince } from '../../../domain/herd/backup/backupStatus';
+import {
+  COUNT_LABELS,
+  countRecords,
+  listAnimalsChangedSince,
+} from '../../../domain/herd/backup/backupStatus';
 import { useToday } from '../../../hooks/useClock';
 import { toDateString } from '../../../utils/dates';
 import { formatDate } from '../../../utils/formatDates';

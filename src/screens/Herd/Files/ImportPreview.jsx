@@ -46,7 +46,9 @@ export default function ImportPreview({ animalImport }) {
 
   const header = (
     <View style={styles.header}>
-<ImportSummary preview={preview}><ImportQuestions preview={preview} onAnswer={animalImport.answerQuestion} /></ImportSummary>
+      <ImportSummary preview={preview}>
+        <ImportQuestions preview={preview} onAnswer={animalImport.answerQuestion} />
+      </ImportSummary>
       <ColumnMapping preview={preview} onChange={animalImport.setColumn} />
       {hasBothLists ? (
         <SegmentedControl

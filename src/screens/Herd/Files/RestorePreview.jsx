@@ -5,7 +5,11 @@ import DataTable from '../../../components/DataTable';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import { spacing } from '../../../constants/theme';
-import { COUNT_LABELS, countRecords, listAnimalsChangedSince } from '../../../domain/herd/backup/backupStatus';
+import {
+  COUNT_LABELS,
+  countRecords,
+  listAnimalsChangedSince,
+} from '../../../domain/herd/backup/backupStatus';
 import { formatCount, formatNumber } from '../../../utils/formatNumbers';
 import { formatTimestamp } from './formatTimestamp';
 import SummaryHero from './SummaryHero';
@@ -61,7 +65,11 @@ export default function RestorePreview({ backup, herd }) {
       {isReplacing ? <ReplacementNotice herd={herd} createdAt={candidate.createdAt} /> : null}
       <Card>
         <DataTable
-          columns={[{ title: 'Records', flex: 1.3 }, { title: 'Now', isMuted: true }, { title: 'After', isStrong: true }]}
+          columns={[
+            { title: 'Records', flex: 1.3 },
+            { title: 'Now', isMuted: true },
+            { title: 'After', isStrong: true },
+          ]}
           rows={Object.entries(COUNT_LABELS).map(([name, label]) => ({
             key: name,
             cells: [
