@@ -23,6 +23,7 @@ export function createHerdFiles(dependencies) {
       createdAt: new Date(clock.now()).toISOString(),
       lastBackupAt: metadata.lastBackupAt ?? null,
       herdChangedAt: changedAt,
+      loads: metadata.loads ?? [],
       settings: settingsStore.getSnapshot(),
     };
   }

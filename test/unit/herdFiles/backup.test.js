@@ -3,6 +3,7 @@ import { strToU8, unzipSync } from 'fflate';
 import { DEFAULT_SETTINGS } from '../../../src/constants/defaultSettings';
 import { SETTING_SCHEMAS } from '../../../src/domain/herd/backup/restoredSettings';
 import { createHerd } from '../../../src/domain/herd/records';
+import { shipLoad } from '../../../src/domain/herd/work/loads';
 import { seedSampleHerd } from '../../../dev/sampleData/sampleHerd';
 import { animalsArbitrary } from '../../fixtures/herdArbitraries';
 import { buildAnimal, generateAnimals } from '../../fixtures/herdFixtures';
@@ -67,6 +68,16 @@ test('a restore brings back every setting', async () => {
   const target = await startServices();
   await restoreBackupBytes(target, await createBackupBytes([buildAnimal()], SETTINGS));
   expect(target.settingsStore.getSnapshot()).toMatchObject(SETTINGS);
+});
+
+test('a restore brings back the shipped loads with their buyers', async () => {
+  const source = await startServices();
+  await saveAnimals(source, [buildAnimal()]);
+  const load = { animalIds: ['id-A12'], date: '2026-10-22', buyer: 'Yellowstone Feeders' };
+  await source.herdStore.commitChange((herd, context) => shipLoad(herd, load, context));
+  const target = await startServices();
+  await restoreBackupBytes(target, await shareBackupBytes(source));
+  expect((await readStoredHerd(target)).metadata.loads).toMatchObject([load]);
 });
 
 test('every setting has a schema for its restore', () => {

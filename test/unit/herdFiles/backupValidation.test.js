@@ -55,6 +55,13 @@ test('a newer format is refused with the advice to update', async () => {
   await expect(pickBackup(services, bytes)).rejects.toThrow('newer Rimrock');
 });
 
+test('a load without its animals is refused', async () => {
+  const bytes = editJson(MANIFEST_NAME, ({ loads }) =>
+    loads.push({ id: '1', date: '2026-10-22', buyer: '' }),
+  );
+  await expect(pickBackup(services, bytes)).rejects.toThrow(DAMAGED_MESSAGE);
+});
+
 test('a truncated backup is refused', async () => {
   await expect(pickBackup(services, validBytes.subarray(0, -1))).rejects.toThrow(DAMAGED_MESSAGE);
 });

@@ -1,5 +1,5 @@
 // Checks the stored form of records from a backup. The form schemas do not serve here: they depend on today's
-// date, may tighten after a backup was made, and take minutes over a large herd on a phone.
+// date, may tighten after a backup was made, and are too slow for 60,000 events on a phone.
 import { DAY_MS } from '../../../constants/durations';
 import { isDateString } from '../../../utils/dates';
 import { isPhotoFileName } from '../photoNames';
@@ -82,6 +82,13 @@ const OVERRIDE_CHECKS = Object.entries({
   confirmedAt: isTimestamp,
 });
 
+const LOAD_CHECKS = Object.entries({
+  id: isId,
+  date: isDateString,
+  buyer: isText,
+  animalIds: (value) => Array.isArray(value) && value.every(isId),
+});
+
 /** `Date.parse` reads both dates as UTC, so their difference is a whole number of days. */
 function isClearDate(clearDate, date, dayCount) {
   if (dayCount === null) return clearDate === null;
@@ -91,7 +98,7 @@ function isClearDate(clearDate, date, dayCount) {
 function assertFields(record, checks, animal) {
   for (const [name, isValid] of checks) {
     if (!isValid(record?.[name], record, animal)) {
-      throw new InvalidRecordError(`Field "${name}" is invalid in a record of animal "${animal?.id}"`);
+      throw new InvalidRecordError(`Field "${name}" of record "${record?.id}" is invalid`);
     }
   }
 }
@@ -110,6 +117,10 @@ export function assertValidAnimal(animal) {
   animal.withdrawalOverrides.forEach((override) => assertFields(override, OVERRIDE_CHECKS, animal));
   assertDistinctIds(animal.treatments);
   assertDistinctIds(animal.calvings);
+}
+
+export function assertValidLoad(load) {
+  assertFields(load, LOAD_CHECKS);
 }
 
 /** Throws InvalidRecordError when valid `animals` share an id or an active tag, or link to a missing one. */

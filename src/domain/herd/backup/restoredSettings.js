@@ -1,6 +1,7 @@
 import { array, number, object, string } from 'yup';
 import { AUCTIONS } from '../../../constants/auctions';
 import { DEFAULT_SETTINGS } from '../../../constants/defaultSettings';
+import { MY_CALVES_SCHEMA } from '../../auctions/myCalves';
 import { ranchSchema } from '../../ranchSchema';
 import { getCounty } from '../../range/counties';
 import { isTimestamp } from './recordValidation';
@@ -20,11 +21,7 @@ export const SETTING_SCHEMAS = {
       .oneOf(AUCTIONS.map(({ id }) => id))
       .required(),
   ).max(AUCTIONS.length),
-  myCalves: object({
-    sex: string().oneOf(['steer', 'heifer']).required(),
-    weightLb: number().positive().required(),
-    headCount: number().positive().nullable(),
-  }),
+  myCalves: MY_CALVES_SCHEMA,
   placementMonth: string().matches(/^\d{4}-(0[1-9]|1[0-2])$/),
   daysOnFeed: number().integer().min(1).max(999),
   breakEvenInputs: savedInputsSchema,

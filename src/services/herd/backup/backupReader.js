@@ -7,6 +7,7 @@ import { countRecords } from '../../../domain/herd/backup/backupStatus';
 import {
   assertValidAnimal,
   assertValidHerd,
+  assertValidLoad,
   InvalidRecordError,
   isTimestamp,
 } from '../../../domain/herd/backup/recordValidation';
@@ -39,6 +40,7 @@ const manifestSchema = object({
     .nullable()
     .test((value) => value === null || isTimestamp(value)),
   settings: object().required(),
+  loads: array().required(),
   counts: object({ animalCount: number().required() }).required(),
   photoFileNames: array().required(),
 }).required();
@@ -92,6 +94,7 @@ async function readAnimals(reader, entries, entryNames, onProgress) {
 
 async function readContents(reader, onProgress) {
   const { entries, manifest } = await openArchive(reader);
+  manifest.loads.forEach(assertValidLoad);
   const animalEntryNames = [...entries.keys()].filter((name) => name.startsWith(ANIMAL_DIRECTORY));
   const recordShare = animalEntryNames.length / entries.size;
   const animals = await readAnimals(
@@ -121,6 +124,7 @@ async function readContents(reader, onProgress) {
     lastBackupAt: manifest.lastBackupAt,
     settings: sanitizeSettings(manifest.settings),
     counts: countRecords(animals),
+    loads: manifest.loads,
     animals,
     photoFileNames,
     readPhoto,
@@ -133,8 +137,8 @@ export async function readBackupManifest(reader) {
 }
 
 /**
- * Verifies the whole archive, and resolves to `{ createdAt, lastBackupAt, settings, counts, animals,
- * photoFileNames, readPhoto(fileName) }`. A damaged, foreign or newer file rejects with a UserFacingError.
+ * Verifies the whole archive, and resolves to `{ createdAt, lastBackupAt, settings, counts, loads,
+ * animals, photoFileNames, readPhoto(fileName) }`. A damaged, foreign or newer file gives a UserFacingError.
  */
 export function readBackup(reader, onProgress) {
   return explainDamage(readContents(reader, onProgress));

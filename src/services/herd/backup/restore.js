@@ -48,7 +48,7 @@ export function createRestore({ storage, photos, createId, herdStore, settingsSt
     const restoreId = createId();
     await storage.setItem(PENDING_SETTINGS_KEY, JSON.stringify({ restoreId, settings: backup.settings }));
     await herdStore.replaceHerd(backup.animals, {
-      metadata: { restoreId, lastBackupAt: backup.lastBackupAt },
+      metadata: { restoreId, lastBackupAt: backup.lastBackupAt, loads: backup.loads },
       onProgress: scaleProgress(onProgress, snapshotEnd, 1),
     });
     try {
