@@ -2,7 +2,7 @@ import { HOUR_MS } from './durations';
 
 /**
  * `reports` are USDA Market News report ids; a barn with two sale days has two, told apart by `day`.
- * A summary adds up one week of a state's barns.
+ * A summary adds up one week of a state's barns. `shortName` labels an added auction in a compact list.
  */
 export const AUCTIONS = [
   {
@@ -30,6 +30,7 @@ export const AUCTIONS = [
   {
     id: 'miles-city',
     name: 'Miles City Livestock Commission',
+    shortName: 'Miles City',
     location: 'Miles City, Montana',
     isSummary: false,
     reports: [{ id: 1773 }],
@@ -37,6 +38,7 @@ export const AUCTIONS = [
   {
     id: 'torrington',
     name: 'Torrington Livestock',
+    shortName: 'Torrington',
     location: 'Torrington, Wyoming',
     isSummary: false,
     reports: [{ id: 2103 }],
@@ -44,6 +46,7 @@ export const AUCTIONS = [
   {
     id: 'riverton',
     name: 'Riverton Livestock',
+    shortName: 'Riverton',
     location: 'Riverton, Wyoming',
     isSummary: false,
     reports: [{ id: 2104 }],
@@ -51,6 +54,7 @@ export const AUCTIONS = [
   {
     id: 'montana',
     name: 'Montana weekly summary',
+    shortName: 'Montana',
     location: 'Includes Billings and Miles City',
     isSummary: true,
     reports: [{ id: 1778 }],
@@ -58,6 +62,7 @@ export const AUCTIONS = [
   {
     id: 'north-dakota',
     name: 'North Dakota weekly summary',
+    shortName: 'North Dakota',
     location: 'North Dakota barns',
     isSummary: true,
     reports: [{ id: 2100 }],
@@ -65,6 +70,7 @@ export const AUCTIONS = [
   {
     id: 'south-dakota',
     name: 'South Dakota weekly summary',
+    shortName: 'South Dakota',
     location: 'South Dakota barns',
     isSummary: true,
     reports: [{ id: 2027 }],

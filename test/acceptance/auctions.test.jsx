@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../src/constants/durations';
 import { createFakePlatform } from '../fakes/fakePlatform';
 import { buildTable, serveAuctionReport } from '../fixtures/auctionReport';
@@ -34,7 +34,7 @@ test('check 8: cached markets show with the offline banner after reopening in ai
   await renderApp({ platform });
   await screen.findByText('$428.10');
 
-  platform.network.setOnline(false);
+  await act(async () => platform.network.setOnline(false));
   platform.clock.advanceTime(DAY_MS);
   await restartApp(platform);
   expect(await screen.findByText('$428.10')).toBeOnTheScreen();

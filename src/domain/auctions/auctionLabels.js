@@ -40,5 +40,5 @@ export function formatPriceRange({ priceLow, priceHigh }, fractionDigits) {
 }
 
 export function formatThinWarning({ head }) {
-  return `Thin market: only ${head} head at this weight`;
+  return `Thin market: only ${head} head`;
 }

@@ -117,7 +117,5 @@ test('a summary added in Settings is labelled as a week', async () => {
   await pressButton(/barns/i);
   await pressControl('checkbox', /Montana weekly summary/);
   await restartApp(platform);
-  expect(await screen.findByRole('button', { name: /^Week ending Oct 17/ })).toHaveTextContent(
-    /Montana weekly summary/,
-  );
+  expect(await screen.findByRole('button', { name: /^Week ending Oct 17/ })).toHaveTextContent(/^Montana/);
 });

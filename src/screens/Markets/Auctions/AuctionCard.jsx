@@ -15,23 +15,23 @@ import {
 import { getHeadline } from '../../../domain/auctions/headline';
 import { findFailedReport, getSaleCheckTime } from '../../../domain/auctions/reportStatus';
 import { useCurrentTime, useToday } from '../../../hooks/useClock';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatElapsedTime } from '../../../utils/formatDates';
 import { formatUsd } from '../../../utils/formatNumbers';
 import HeadlineChange from './HeadlineChange';
 import WarningText from './WarningText';
 
 function HeadlinePrice({ headline }) {
+  const isLargeText = useIsLargeText();
   const { bucket, bucketKey, isThin } = headline;
   if (!bucket) {
     return <AppText color={colors.secondaryText}>No {formatBucketLabel(bucketKey)} in this sale</AppText>;
   }
   return (
     <>
-      <Row isSpread isWrapping>
-        <View style={styles.price}>
-          <Figure value={formatUsd(bucket.weightedAvg)} unit={`/cwt · ${formatBucketLabel(bucket)}`} />
-        </View>
-        <HeadlineChange headline={headline} />
+      <Row isSpread isWrapping={isLargeText}>
+        <Figure value={formatUsd(bucket.weightedAvg)} unit={`/cwt · ${formatBucketLabel(bucket)}`} />
+        <HeadlineChange headline={headline} isInline={isLargeText} />
       </Row>
       {isThin ? <WarningText>{formatThinWarning(bucket)}</WarningText> : null}
     </>
@@ -40,6 +40,7 @@ function HeadlinePrice({ headline }) {
 
 export default function AuctionCard({ auction, reportStates, myCalves }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const currentTime = useCurrentTime();
   const headline = getHeadline(auction, myCalves);
@@ -48,7 +49,7 @@ export default function AuctionCard({ auction, reportStates, myCalves }) {
   return (
     <Card onPress={() => navigation.navigate('AuctionSale', { auctionId: auction.id })}>
       <Row gap={spacing.md}>
-        <IconCircle name="pricetag" />
+        {isLargeText ? null : <IconCircle name="pricetag" />}
         <View style={styles.text}>
           <AppText variant="title">{auction.name}</AppText>
           <AppText variant="caption">
@@ -72,5 +73,4 @@ export default function AuctionCard({ auction, reportStates, myCalves }) {
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
-  price: { maxWidth: '100%' },
 });

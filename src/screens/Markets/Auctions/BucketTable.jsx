@@ -17,10 +17,10 @@ import BucketLots from './BucketLots';
 import HeadCell from './HeadCell';
 
 const COLUMNS = [
-  { title: 'Weight, lb', flex: 1.3, isStrong: true },
-  { title: 'Head', flex: 0.7 },
-  { title: 'Range', flex: 1.2, isMuted: true },
-  { title: 'Avg', flex: 1.1, isStrong: true },
+  { title: 'Weight, lb', flex: 1.5, isStrong: true },
+  { title: 'Head', flex: 0.68 },
+  { title: 'Range', flex: 1.1 },
+  { title: 'Avg', flex: 1.17, isStrong: true },
 ];
 
 /** `lots` is undefined while the sale's detail is read. The bucket of the rancher's calves is highlighted. */
@@ -41,7 +41,9 @@ export default function BucketTable({ auction, sale, buckets, lots }) {
       cells: [
         formatBucketWeights(bucket),
         <HeadCell key="head" bucket={bucket} />,
-        formatPriceRange(bucket, 0),
+        <AppText key="range" variant="caption" isTabular>
+          {formatPriceRange(bucket, 0)}
+        </AppText>,
         formatUsd(bucket.weightedAvg),
       ],
       isHighlighted: Boolean(myBucketKey) && isSameBucket(bucket, myBucketKey),

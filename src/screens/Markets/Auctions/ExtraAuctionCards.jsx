@@ -7,7 +7,7 @@ import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Row from '../../../components/Row';
 import { spacing } from '../../../constants/theme';
-import { formatBucketLabel, formatSaleSummary } from '../../../domain/auctions/auctionLabels';
+import { formatBucketLabel, formatSalePeriod } from '../../../domain/auctions/auctionLabels';
 import { getHeadline } from '../../../domain/auctions/headline';
 import { useToday } from '../../../hooks/useClock';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
@@ -36,7 +36,7 @@ function RowPrice({ headline: { bucket, change } }) {
 function describeHeadline(auction, { sale, bucketKey, bucket, isThin }, today) {
   const label = formatBucketLabel(bucketKey);
   const bucketText = isThin ? `${label} · thin, ${bucket.head} head` : label;
-  return `${formatSaleSummary(auction, sale, today)}\n${bucket ? bucketText : `No ${label}`}`;
+  return `${formatSalePeriod({ ...auction, saleDate: sale.saleDate }, today)}\n${bucket ? bucketText : `No ${label}`}`;
 }
 
 function AuctionRow({ auction }) {
@@ -49,7 +49,7 @@ function AuctionRow({ auction }) {
   const price = headline && <RowPrice headline={headline} />;
   return (
     <ListRow
-      title={auction.name}
+      title={auction.shortName}
       subtitle={headline ? describeHeadline(auction, headline, today) : STATUS_TEXTS[status]}
       accessory={isLargeText ? price : null}
       trailing={

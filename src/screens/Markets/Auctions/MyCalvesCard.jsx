@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Figure from '../../../components/Figure';
 import HeroCard from '../../../components/HeroCard';
@@ -19,24 +18,17 @@ import { useToday } from '../../../hooks/useClock';
 import { formatCount, formatNumber, formatUsd } from '../../../utils/formatNumbers';
 import WarningText from './WarningText';
 
-function CalfValue({ value: { price, perHeadUsd, totalUsd } }) {
-  const today = useToday();
+function CalfValue({ value: { perHeadUsd, totalUsd } }) {
   return (
-    <>
-      <Row gap={spacing.lg} isWrapping>
-        <Figure variant="figure" value={formatUsd(perHeadUsd, 0)} unit="a head" color={colors.inverseText} />
-        <Figure variant="figure" value={formatUsd(totalUsd, 0)} unit="in all" color={colors.inverseText} />
-      </Row>
-      <AppText variant="caption" color={colors.inverseText}>
-        {formatPriceBasis(price.bucket)}
-        {'\n'}
-        {price.auctionName} · {formatSalePeriod(price, today)}
-      </AppText>
-      {price.isThin ? (
-        <WarningText color={colors.accent}>{formatThinWarning(price.bucket)}</WarningText>
-      ) : null}
-    </>
+    <Row gap={spacing.lg} align="baseline" isWrapping>
+      <Figure variant="figure" value={formatUsd(perHeadUsd, 0)} unit="a head" color={colors.inverseText} />
+      <Figure value={formatUsd(totalUsd, 0)} unit="in all" color={colors.inverseText} />
+    </Row>
   );
+}
+
+function describePrice(price, today) {
+  return `${formatPriceBasis(price.bucket)}\n${price.auctionName} · ${formatSalePeriod(price, today)}`;
 }
 
 function describeMissingPrice(auctions, { sex, weightLb }) {
@@ -48,24 +40,23 @@ function describeMissingPrice(auctions, { sex, weightLb }) {
 /** What the rancher's calves would bring at the latest sale. Pressing it edits the calves. */
 export default function MyCalvesCard({ auctions, myCalves }) {
   const navigation = useNavigation();
+  const today = useToday();
   const value = calculateCalfValue(auctions, myCalves);
   const { sex, weightLb, headCount } = myCalves;
   return (
     <Touchable accessibilityHint="Edits my calves" onPress={() => navigation.navigate('MyCalves')}>
       <HeroCard overline={`My calves · ${formatCount(headCount, sex)} · ${formatNumber(weightLb)} lb`}>
-        {value ? (
-          <CalfValue value={value} />
-        ) : (
-          <AppText color={colors.inverseText}>{describeMissingPrice(auctions, myCalves)}</AppText>
-        )}
-        <View style={styles.editIcon}>
+        {value ? <CalfValue value={value} /> : null}
+        <Row isSpread align="flex-end">
+          <AppText variant={value ? 'caption' : 'body'} color={colors.inverseText}>
+            {value ? describePrice(value.price, today) : describeMissingPrice(auctions, myCalves)}
+          </AppText>
           <Icon name="create-outline" color={colors.accent} />
-        </View>
+        </Row>
+        {value?.price.isThin ? (
+          <WarningText color={colors.accent}>{formatThinWarning(value.price.bucket)}</WarningText>
+        ) : null}
       </HeroCard>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  editIcon: { position: 'absolute', top: spacing.md, right: spacing.md },
-});

@@ -18,7 +18,7 @@ import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
 const INITIAL_WIDTH = 300;
 const HEIGHT = 170;
 const MARGIN = { top: 26, right: 38, bottom: 32 };
-const Y_TICK_COUNT = 3;
+const Y_TICK_COUNT = 4;
 const MAX_BAR_WIDTH = 16;
 const LABEL_GAP = 3;
 
@@ -36,7 +36,8 @@ function buildLayout(buckets, width) {
     yScale: scaleLinear(getDomain(prices), [HEIGHT - MARGIN.bottom, MARGIN.top]),
     barWidth: Math.min(MAX_BAR_WIDTH, columnWidth - 2),
     getBucketX: (bucket) => getX(getColumn(bucket)),
-    hasPriceLabel: (bucket) => getColumn(bucket) % getStride('000') === 0,
+    // In narrower columns a price would overlap the next bar, and the axis serves instead.
+    hasPriceLabels: getStride('000') === 1,
     weightTicks: range(0, columnCount, weightStride)
       .map((column) => ({ x: getX(column), label: `${firstLowLb + column * BUCKET_WIDTH_LB} lb` }))
       .filter(({ x, label }) => x >= estimateLabelWidth(label) / 2 - LABEL_GAP),
@@ -67,7 +68,7 @@ function BucketMark({ bucket, layout, isSelected }) {
         stroke={colors.action}
         strokeWidth={2}
       />
-      {layout.hasPriceLabel(bucket) ? (
+      {layout.hasPriceLabels ? (
         <AxisLabel x={x} y={top - 4} isStrong>
           {formatNumber(bucket.weightedAvg)}
         </AxisLabel>

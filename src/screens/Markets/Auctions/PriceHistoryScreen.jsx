@@ -64,7 +64,7 @@ function EarlierSalesButton({ auctions }) {
         onPress={loadEarlierSales}
       />
       <AppText variant="caption" align="center">
-        Four more for each auction, about 0.3 MB a sale
+        Four for each auction, about 0.3 MB a sale
       </AppText>
     </>
   );
