@@ -1,9 +1,13 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { UnreachableError } from '../services/sourceErrors';
 import { useObservable } from './useObservable';
 import { useServices } from './useServices';
 
-export const REMOTE_QUERY_SCOPE = 'remote';
+const getRemoteQueryKey = (key) => ['remote', key];
+
+function buildRemoteQuery(cache, resource) {
+  return { queryKey: getRemoteQueryKey(resource.key), queryFn: () => cache.refreshResource(resource) };
+}
 
 function getStatus({ entry, error, isOnline }) {
   if (error && !(error instanceof UnreachableError)) return 'unavailable';
@@ -28,7 +32,7 @@ export function useRemoteDataList(resources) {
       queryKey: ['stored', key],
       queryFn: async ({ client }) => {
         const entry = await cache.readEntry(key);
-        if (entry) client.setQueryData([REMOTE_QUERY_SCOPE, key], (current) => current ?? entry);
+        if (entry) client.setQueryData(getRemoteQueryKey(key), (current) => current ?? entry);
         return true;
       },
       staleTime: Infinity,
@@ -37,8 +41,7 @@ export function useRemoteDataList(resources) {
 
   const remoteQueries = useQueries({
     queries: resources.map((resource, index) => ({
-      queryKey: [REMOTE_QUERY_SCOPE, resource.key],
-      queryFn: () => cache.refreshResource(resource),
+      ...buildRemoteQuery(cache, resource),
       enabled: storedQueries[index].isFetched,
       staleTime: ({ state }) =>
         !state.error && cache.isEntryFresh(state.data, resource.maxAgeMs) ? Infinity : 0,
@@ -58,4 +61,17 @@ export function useRemoteDataList(resources) {
 /** Returns the source of one resource, or null when `resource` is null. */
 export function useRemoteData(resource) {
   return useRemoteDataList(resource ? [resource] : [])[0] ?? null;
+}
+
+/** Returns a function that loads `resources` now, on screen or not, and resolves to the number that failed. */
+export function useResourceRefresh() {
+  const { cache } = useServices();
+  const queryClient = useQueryClient();
+
+  return async function refreshResources(resources) {
+    const results = await Promise.allSettled(
+      resources.map((resource) => queryClient.fetchQuery(buildRemoteQuery(cache, resource))),
+    );
+    return results.filter((result) => result.status === 'rejected').length;
+  };
 }

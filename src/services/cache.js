@@ -38,11 +38,5 @@ export function createCache({ storage, clock }) {
     return writeEntry(resource.key, await resource.load(previousEntry?.data ?? null));
   }
 
-  /** Returns the data of `resource`, and loads it only when the stored entry is missing or stale. */
-  async function getFreshData(resource) {
-    const entry = await readEntry(resource.key);
-    return isEntryFresh(entry, resource.maxAgeMs) ? entry.data : (await refreshResource(resource)).data;
-  }
-
-  return { readEntry, writeEntry, removeEntries, isEntryFresh, refreshResource, getFreshData };
+  return { readEntry, writeEntry, removeEntries, isEntryFresh, refreshResource };
 }

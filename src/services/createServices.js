@@ -12,18 +12,20 @@ function buildUserAgent({ appVersion, contactEmail }) {
   return contactEmail ? `Rimrock/${appVersion} (${contactEmail})` : `Rimrock/${appVersion}`;
 }
 
-/** Builds the four remote sources and their cache. */
+/** Builds the four remote sources and their cache. `listResources` covers the barns and ranch in `settings`. */
 export function createSources({ config, fetch, storage, clock }) {
   const cache = createCache({ storage, clock });
   const httpClient = createHttpClient({ fetch, userAgent: buildUserAgent(config) });
   const dependencies = { httpClient, cache, clock };
-  return {
-    cache,
+  const sources = {
     marketSource: createMarketSource(dependencies),
     weatherSource: createWeatherSource(dependencies),
     rangeSource: createRangeSource(dependencies),
     forecastSource: createForecastSource({ ...dependencies, feedUrl: config.forecastUrl }),
   };
+  const listResources = (settings) =>
+    Object.values(sources).flatMap((source) => source.listResources(settings));
+  return { ...sources, cache, listResources };
 }
 
 /** Builds the `services` object of App on a `platform`: see `device/devicePlatform.js` for the real one. */

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { SAMPLE_SETTINGS } from '../../dev/sampleData/sampleSettings';
 import { createFakePlatform } from '../fakes/fakePlatform';
 import { renderApp, restartApp } from '../support/renderApp';
 import {
@@ -107,4 +108,21 @@ test('opens a data source in the browser', async () => {
 test('lists no forecast publication in a build without a feed', async () => {
   await openSettings(/Data sources/, { platform: createFakePlatform({ config: { forecastUrl: null } }) });
   expect(screen.queryByText('The weekly market forecast')).toBeNull();
+});
+
+describe('Refresh data', () => {
+  test('stores the ranch forecast for use offline', async () => {
+    const { platform } = await openSettings(/Refresh data/, { settings: SAMPLE_SETTINGS });
+    await screen.findByText('Everything refreshed just now');
+
+    await restartApp(platform, { tab: 'Weather', prepare: () => platform.network.setOnline(false) });
+    expect(await screen.findByText('Moisture, next 5 days')).toBeOnTheScreen();
+  });
+
+  test('counts the sources that failed', async () => {
+    const platform = createFakePlatform();
+    platform.network.setMode('cutout', 'refusing');
+    await openSettings(/Refresh data/, { platform });
+    expect(await screen.findByText(/^1 of \d+ sources did not update/)).toBeOnTheScreen();
+  });
 });

@@ -19,7 +19,7 @@ const SECTIONS = [
   {
     icon: 'globe',
     title: 'What the data sources see',
-    text: 'Your phone asks each source directly, so each sees your internet address and which report you asked for. The National Weather Service gets your ranch’s coordinates, and your current ones if you allow location. The range sources get the county you look at.',
+    text: 'Your phone asks each source directly, so each sees your internet address and which report you asked for. The National Weather Service gets your ranch’s coordinates, and your current ones if you allow location, rounded to about half a mile. The range sources get the county you look at.',
   },
   {
     icon: 'archive',

@@ -9,6 +9,7 @@ import { getCounty } from '../../domain/range/counties';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { formatNumber } from '../../utils/formatNumbers';
+import RefreshDataRow from './RefreshDataRow';
 
 const UNIT_OPTIONS = [
   { value: 'F', label: '°F' },
@@ -78,6 +79,7 @@ export default function SettingsScreen({ navigation }) {
         />
       </ListCard>
       <ListCard title="Data">
+        <RefreshDataRow />
         <ListRow
           icon="library"
           title="Data sources"

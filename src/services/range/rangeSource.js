@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../constants/durations';
+import { getCounty } from '../../domain/range/counties';
 import { toDateString } from '../../utils/dates';
 import { loadDrought } from './droughtLoader';
 import { loadForage } from './forageLoader';
@@ -26,9 +27,11 @@ export function createRangeSource({ httpClient, clock }) {
     };
   }
 
-  function listCountyResources(fips) {
-    return Object.keys(LOADERS_BY_METRIC).map((metric) => getConditionResource(fips, metric));
+  /** Returns the resources of the home county in `settings`, or none when it has no county. */
+  function listResources({ county }) {
+    if (!getCounty(county)) return [];
+    return Object.keys(LOADERS_BY_METRIC).map((metric) => getConditionResource(county, metric));
   }
 
-  return { getConditionResource, listCountyResources };
+  return { getConditionResource, listResources };
 }

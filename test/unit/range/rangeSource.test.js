@@ -76,7 +76,7 @@ describe('drought', () => {
 });
 
 async function loadCounty({ cache, rangeSource }, fips) {
-  const entries = await Promise.all(rangeSource.listCountyResources(fips).map(cache.refreshResource));
+  const entries = await Promise.all(rangeSource.listResources({ county: fips }).map(cache.refreshResource));
   return entries.map((entry) => entry.data);
 }
 
