@@ -10,7 +10,7 @@ import { clearDevStorage, startDevServices } from './devServices';
 
 const isBrowser = Platform.OS === 'web';
 const platform = createDevPlatform();
-const initialSeed = isBrowser ? applyUrlScenario(platform) : null;
+const initialSeed = isBrowser ? applyUrlScenario(platform) : 'ranch';
 
 /** The app on sample data, with a menu that puts the fakes in each failure state. */
 export default function DevApp() {

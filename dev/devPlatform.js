@@ -14,7 +14,7 @@ export function createDevPlatform() {
     ...devicePlatform,
     ...(Platform.OS === 'web' && createBrowserSubstitutes()),
     config: { ...devicePlatform.config, forecastUrl: SAMPLE_CONFIG.forecastUrl },
-    storage: createDevStorage(),
+    storage: createDevStorage(devicePlatform.storage),
     fetch: network.fetch,
     networkStatus: network.networkStatus,
     network,

@@ -1,9 +1,11 @@
+import { createFakeStorage } from '../../test/fakes/fakeStorage';
+import { createDevStorage } from '../devStorage';
 import { SAMPLE_ENDPOINTS } from '../sampleData/sampleEndpoints';
 import { emulateFontScale } from './fontScaleEmulation';
 
 /**
  * Applies the page's query string to `platform`, and returns the seed that it names:
- * `seed=empty`, `offline`, `feed=none`, `location=<mode>`, `fontScale=2`, `all=<mode>`, `<source>=<mode>`.
+ * `seed=empty|large`, `offline`, `feed=none`, `location=<mode>`, `fontScale=2`, `all=<mode>`, `<source>=<mode>`.
  */
 export function applyUrlScenario(platform) {
   const parameters = new URLSearchParams(window.location.search);
@@ -14,5 +16,7 @@ export function applyUrlScenario(platform) {
   if (parameters.has('location')) platform.location.setMode(parameters.get('location'));
   if (parameters.get('feed') === 'none') platform.config.forecastUrl = null;
   if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')));
-  return parameters.get('seed');
+  // The large herd exceeds the browser's storage quota, so it stays in memory.
+  if (parameters.get('seed') === 'large') platform.storage = createDevStorage(createFakeStorage());
+  return parameters.get('seed') ?? 'ranch';
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, tones } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
@@ -24,11 +25,12 @@ const FAILURES = {
 };
 
 function FailureCard({ title, failure, isTile, children }) {
+  const isStacked = useIsLargeText() || isTile;
   return (
     <Card isTile={isTile}>
       <Row gap={spacing.md} isWrapping>
-        {isTile ? null : <IconCircle name={failure.icon} tone={failure.tone} />}
-        <View style={isTile ? styles.tileText : styles.cardText}>
+        {isStacked ? null : <IconCircle name={failure.icon} tone={failure.tone} />}
+        <View style={isStacked ? styles.stackedText : styles.inlineText}>
           <AppText variant={isTile ? 'label' : 'title'}>{title}</AppText>
           <AppText variant="caption" color={tones[failure.tone].color}>
             {failure.heading}
@@ -82,6 +84,6 @@ export default function SourceState({ source, title, layout = 'card', children }
 }
 
 const styles = StyleSheet.create({
-  cardText: { flexGrow: 1, flexBasis: 120 },
-  tileText: { width: '100%', marginBottom: spacing.xs },
+  inlineText: { flexGrow: 1, flexBasis: 120 },
+  stackedText: { width: '100%', marginBottom: spacing.xs },
 });

@@ -1,3 +1,5 @@
+import { RANGE_METRICS } from './rangeMetrics';
+
 export const DATA_SOURCE_GROUPS = [
   {
     title: 'Markets',
@@ -28,23 +30,7 @@ export const DATA_SOURCE_GROUPS = [
     title: 'Weather and range',
     sources: [
       { name: 'National Weather Service', usage: 'Forecasts and alerts', url: 'https://www.weather.gov' },
-      { name: 'USDA NRCS SNOTEL', usage: 'Snowpack', url: 'https://wcc.sc.egov.usda.gov' },
-      {
-        name: 'NOAA NCEI Climate at a Glance',
-        usage: 'Water-year precipitation',
-        url: 'https://www.ncei.noaa.gov/access/monitoring/climate-at-a-glance/',
-      },
-      {
-        name: 'U.S. Drought Monitor',
-        usage: 'Drought class, by NDMC, USDA, NOAA and NASA',
-        url: 'https://droughtmonitor.unl.edu',
-      },
-      { name: 'U.S. Geological Survey', usage: 'Streamflow', url: 'https://waterdata.usgs.gov' },
-      {
-        name: 'USDA Rangeland Analysis Platform',
-        usage: 'Plant growth, from which Rimrock computes the forage score',
-        url: 'https://rangelands.app',
-      },
+      ...Object.values(RANGE_METRICS).map(({ credit, title, url }) => ({ name: credit, usage: title, url })),
       { name: 'U.S. Census Bureau', usage: 'County outlines', url: 'https://www.census.gov' },
     ],
   },

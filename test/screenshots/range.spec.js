@@ -19,20 +19,6 @@ function waitForTiles(page) {
   return expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
-/** A chart has a default width until its first layout event. */
-function waitForChartLayout(page) {
-  const hasMeasuredWidth = (frame) => frame.querySelector('svg').clientWidth === frame.clientWidth;
-  return expect
-    .poll(() =>
-      page
-        .getByRole('img')
-        .filter({ has: page.locator('svg') })
-        .last()
-        .evaluate(hasMeasuredWidth),
-    )
-    .toBe(true);
-}
-
 async function saveLoadedHome(page, name) {
   await waitForTiles(page);
   await saveScreenshot(page, name, 'out of 100');
@@ -98,7 +84,6 @@ for (const title of ['Drought', 'Snowpack', 'Precipitation', 'Forage', 'Streamfl
   test(`${title} history`, async ({ page }) => {
     await openRange(page);
     await clickButton(page, new RegExp(title));
-    await waitForChartLayout(page);
     await saveScreenshot(page, `range-${title.toLowerCase()}-ready`, 'How to read it');
   });
 }

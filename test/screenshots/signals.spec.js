@@ -23,12 +23,6 @@ async function saveTiles(page, name, expectedText) {
   await saveScreenshot(page, name, expectedText);
 }
 
-/** A chart draws at a default width until it has been measured. */
-async function waitForChartLayout(page, name) {
-  const chart = page.getByRole('img', { name });
-  await expect(chart.locator('svg')).toHaveAttribute('width', String((await chart.boundingBox()).width));
-}
-
 test('tiles and futures', async ({ page }) => {
   await openAppOnSecondDay(page);
   await saveTiles(page, 'signals-tiles-ready', /^Cattle:.*Oct 21/);
@@ -52,7 +46,6 @@ test('a finish month beyond the last row', async ({ page }) => {
 test('rancher share, offline', async ({ page }) => {
   await openAppOnSecondDay(page, { offline: true });
   await clickButton(page, SHARE_TILE);
-  await waitForChartLayout(page, /^Rancher share by month/);
   await saveScreenshot(page, 'signals-share-offline', 'Latest 24 months');
 });
 

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+const LAYOUT_DELAY_MS = 200;
 export const PREVIEW_TIME = '2026-10-22T09:30:00-06:00';
 
 /**
@@ -30,6 +31,8 @@ export function waitForText(page, text) {
 /** Writes screenshots/<project>/<name>.png once `expectedText` is visible. */
 export async function saveScreenshot(page, name, expectedText) {
   await waitForText(page, expectedText);
+  // A chart is drawn at a default width until its first layout event.
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.screenshot({
     path: `screenshots/${test.info().project.name}/${name}.png`,
     animations: 'disabled',

@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 import { enterText, pressButton, pressControl } from './userActions';
 
@@ -9,14 +8,6 @@ export function renderHerd(animals, { prepare, ...options } = {}) {
     await prepare?.(services);
   }
   return renderApp({ tab: 'Herd', prepare: storeAnimals, ...options });
-}
-
-/** Presses a button whose action stays pending, as on a dialog, where `pressButton` would wait for it. */
-export async function startButtonAction(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 export function openAnimal(tag) {

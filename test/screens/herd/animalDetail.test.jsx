@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildAnimal } from '../../fixtures/herdFixtures';
-import { listStoredAnimals, openAnimal, renderHerd, startButtonAction } from '../../support/herdActions';
+import { listStoredAnimals, openAnimal, renderHerd } from '../../support/herdActions';
 import { enterText, pressButton, pressControl, pressDialogButton } from '../../support/userActions';
 
 async function openTreatedAnimal() {
@@ -12,7 +12,7 @@ async function openTreatedAnimal() {
 test('a sale in withdrawal is not recorded unless confirmed', async () => {
   const { services } = await openTreatedAnimal();
   await pressButton('Mark sold');
-  await startButtonAction('Save');
+  await pressButton('Save');
   await pressDialogButton('Don’t sell');
   expect(await screen.findByText('The sale was not recorded.')).toBeVisible();
   expect(listStoredAnimals(services)[0].status).toBe('active');
@@ -21,7 +21,7 @@ test('a sale in withdrawal is not recorded unless confirmed', async () => {
 test('a confirmed sale in withdrawal shows in the history', async () => {
   await openTreatedAnimal();
   await pressButton('Mark sold');
-  await startButtonAction('Save');
+  await pressButton('Save');
   await pressDialogButton('Sell anyway');
   expect(await screen.findByText('Sale confirmed in withdrawal')).toBeVisible();
 });
@@ -30,7 +30,7 @@ test('returning an animal whose tag was reused says what to do', async () => {
   await renderHerd([buildAnimal(), buildAnimal({ id: 'sold', status: 'sold', statusDate: '2026-01-05' })]);
   await pressControl('checkbox', 'Sold 1');
   await openAnimal('A12');
-  await startButtonAction('Return to herd');
+  await pressButton('Return to herd');
   await pressDialogButton('Return');
   expect(await screen.findByText('Tag already in use')).toBeVisible();
 });
@@ -59,7 +59,7 @@ test('editing a treatment from the history moves the banner’s date', async () 
 test('deleting a treatment removes the banner', async () => {
   await openTreatedAnimal();
   await pressButton(/^Oxytetracycline/);
-  await startButtonAction('Delete treatment');
+  await pressButton('Delete treatment');
   await pressDialogButton('Delete');
   await screen.findByText('Nothing recorded yet');
   expect(screen.queryByText(/^Do not sell/)).toBeNull();

@@ -1,12 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAnimal } from '../../fixtures/herdFixtures';
-import {
-  listStoredAnimals,
-  openAnimal,
-  renderHerd,
-  startAnimal,
-  startButtonAction,
-} from '../../support/herdActions';
+import { listStoredAnimals, openAnimal, renderHerd, startAnimal } from '../../support/herdActions';
 import { restartApp } from '../../support/renderApp';
 import { enterText, pressButton, pressDialogButton, selectOption } from '../../support/userActions';
 
@@ -93,7 +87,7 @@ test('the draft and its photo survive the app closing while the camera is open',
   const { platform } = await renderHerd([]);
   platform.photos.setPickerMode('appClosed');
   await startAnimal('A12');
-  await startButtonAction('Camera');
+  await pressButton('Camera');
 
   const { services } = await restartApp(platform, { tab: 'Herd' });
   await screen.findByLabelText('Animal photo');

@@ -40,10 +40,10 @@ function FuturesCurve({ commodity, allQuotes, selection }) {
   );
 }
 
-export default function FuturesScreen({ navigation }) {
+export default function FuturesScreen({ navigation, route }) {
   const signals = useMarketSignals();
   const { placementMonth, live, feeder, corn } = useWindowQuotes(signals);
-  const [commodity, setCommodity] = useState('LE');
+  const [commodity, setCommodity] = useState(route.params?.commodity ?? 'LE');
   const source = commodity === 'ZC' ? signals.corn : signals.cattleFutures;
   const selection = { LE: live, GF: feeder, ZC: corn }[commodity];
 
