@@ -88,7 +88,7 @@ export default function WeekInNumbers({ auctions, signals }) {
         <WeeklyChangeRow
           key={row.title}
           {...row}
-          onPress={() => navigation.navigate('MarketsTab', { ...route, initial: false })}
+          onPress={() => navigation.navigate(route.screen, route.params)}
         />
       ))}
     </ListCard>
