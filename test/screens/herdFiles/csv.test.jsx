@@ -51,8 +51,9 @@ describe('an import', () => {
   test('lets the columns of a file without headers be chosen', async () => {
     await chooseCsv(['cow,701', 'bull,702']);
     await selectOption('Tag', /Column 2/);
-    await screen.findByText('What are the animals with no sex given?');
+    await screen.findByRole('button', { name: 'Tag: Column 2' });
     await selectOption('Sex', /Column 1/);
+    await pressButton('Use these columns');
     expect(await screen.findByLabelText('702, Bull')).toBeOnTheScreen();
   });
 

@@ -56,7 +56,7 @@ function ExportOptions({ herd, navigation }) {
         {TABLES.map(renderRow)}
       </ListCard>
       <Notice
-        message="Tags stay as you wrote them"
+        message="Tags stay text"
         detail="A tag like 007 or 3-12 gets an apostrophe in front, so that it is not turned into a number or a date."
       />
       <Notice

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import Columns from '../../../components/Columns';
@@ -7,11 +7,13 @@ import ScreenFrame from '../../../components/ScreenFrame';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { spacing } from '../../../constants/theme';
 import { describeAnimal, joinDetails } from '../../../domain/herd/animalText';
+import { describeColumns } from '../../../domain/herd/csv/csvTable';
 import { formatDate } from '../../../utils/formatDates';
 import { formatCount, formatNumber } from '../../../utils/formatNumbers';
 import AnimalList from '../AnimalList';
 import AnimalRow from '../AnimalRow';
-import ColumnMapping from './ColumnMapping';
+import ColumnEditor from './ColumnEditor';
+import ColumnSummary from './ColumnSummary';
 import ImportQuestions from './ImportQuestions';
 import ImportSummary from './ImportSummary';
 import TaskFooter from './TaskFooter';
@@ -41,6 +43,15 @@ export default function ImportPreview({ animalImport }) {
   const { task, preview } = animalImport;
   const { animals, rejectedRows } = preview.plan;
   const [selectedList, setSelectedList] = useState('new');
+  const [isEditingColumns, setIsEditingColumns] = useState(preview.mapping.tag === null);
+  const columns = useMemo(() => describeColumns(preview.table), [preview.table]);
+
+  if (isEditingColumns) {
+    return (
+      <ColumnEditor animalImport={animalImport} columns={columns} onDone={() => setIsEditingColumns(false)} />
+    );
+  }
+
   const hasBothLists = animals.length > 0 && rejectedRows.length > 0;
   const isRejectedList = hasBothLists ? selectedList === 'rejected' : animals.length === 0;
 
@@ -49,7 +60,7 @@ export default function ImportPreview({ animalImport }) {
       <ImportSummary preview={preview}>
         <ImportQuestions preview={preview} onAnswer={animalImport.answerQuestion} />
       </ImportSummary>
-      <ColumnMapping preview={preview} onChange={animalImport.setColumn} />
+      <ColumnSummary columns={columns} mapping={preview.mapping} onEdit={() => setIsEditingColumns(true)} />
       {hasBothLists ? (
         <SegmentedControl
           label="Rows"

@@ -13,7 +13,7 @@ function describeRows({ animals, existingCount, rejectedRows }) {
 
 /** The result of the `preview` in figures, then `children`, then what the import cannot carry over. */
 export default function ImportSummary({ preview, children }) {
-  const { fileName, mapping, plan } = preview;
+  const { fileName, plan } = preview;
   const animalCount = plan.animals.length;
   return (
     <>
@@ -23,9 +23,6 @@ export default function ImportSummary({ preview, children }) {
         detail={describeRows(plan)}
       />
       {children}
-      {mapping.tag === null ? (
-        <Notice tone="warning" message="Choose the column that holds the tags." />
-      ) : null}
       {animalCount > 0 ? (
         <Notice
           tone="warning"
