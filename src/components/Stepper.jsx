@@ -17,7 +17,6 @@ function StepMarker({ index, currentIndex }) {
         <AppText
           variant="captionStrong"
           color={isReached ? colors.inverseText : colors.text}
-          maxFontSizeMultiplier={1}
         >
           {index + 1}
         </AppText>
@@ -60,10 +59,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
+    minWidth: MARKER_SIZE,
+    minHeight: MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.track,
   },

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.large,
     alignItems: 'center',
     justifyContent: 'center',
-    marginRight: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    marginRight: -spacing.md,
   },
 });

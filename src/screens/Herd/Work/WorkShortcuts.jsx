@@ -27,8 +27,8 @@ export default function WorkShortcuts() {
     <>
       <Row isWrapping style={styles.row}>
         {SHORTCUTS.map(({ label, icon, routeName }) => (
-          <Card key={label} gap={spacing.xs} onPress={() => navigate(routeName)} style={styles.shortcut}>
-            <Icon name={icon} size={18} color={colors.action} />
+          <Card key={label} gap={0} onPress={() => navigate(routeName)} style={styles.shortcut}>
+            <Icon name={icon} size={20} color={colors.action} />
             <AppText variant="label">{label}</AppText>
           </Card>
         ))}
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   shortcut: {
     minHeight: touchTargets.large,
     flexGrow: 1,
-    flexDirection: 'row',
+ minWidth: '28%',
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.sm,

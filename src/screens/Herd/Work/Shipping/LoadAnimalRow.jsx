@@ -5,7 +5,7 @@ import AnimalRow from '../../AnimalRow';
 export default function LoadAnimalRow({ entry, today, ...rowProps }) {
   const { animal, withdrawal } = entry;
   const clearDate = withdrawal && (withdrawal.meatClearDate ?? withdrawal.milkClearDate);
-  const subtitle = clearDate ? `In withdrawal through ${formatDate(clearDate, today)}` : undefined;
+  const subtitle = clearDate ? `Through ${formatDate(clearDate, today)}` : undefined;
   return (
     <AnimalRow animal={animal} withdrawal={withdrawal} today={today} subtitle={subtitle} {...rowProps} />
   );

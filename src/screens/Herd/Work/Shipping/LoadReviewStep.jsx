@@ -21,7 +21,7 @@ function WithdrawalDecision({ animal, draft }) {
   return (
     <View style={styles.decision}>
       <ChipRow>
-        <Chip label={`Remove ${animal.tag}`} icon="close" onPress={() => draft.removeAnimals([animal])} />
+        <Chip label={`Remove ${animal.tag}`} onPress={() => draft.removeAnimals([animal])} />
         <Chip
           role="checkbox"
           label="Ship anyway"

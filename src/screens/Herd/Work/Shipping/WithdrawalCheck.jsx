@@ -43,11 +43,11 @@ export default function WithdrawalCheck({ undecidedAnimals, confirmedCount, onRe
       {undecidedCount > 1 ? (
         <Columns gap={spacing.sm}>
           <Button
-            label={`Remove these ${undecidedCount}`}
+            label={`Remove all ${undecidedCount}`}
             variant="outline"
             onPress={() => onRemove(undecidedAnimals)}
           />
-          <Button label={`Confirm these ${undecidedCount}`} variant="dangerOutline" onPress={confirmAll} />
+          <Button label={`Confirm all ${undecidedCount}`} variant="dangerOutline" onPress={confirmAll} />
         </Columns>
       ) : null}
     </>
