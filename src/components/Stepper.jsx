@@ -14,10 +14,7 @@ function StepMarker({ index, currentIndex }) {
       {index < currentIndex ? (
         <Icon name="checkmark" size={16} color={colors.inverseText} />
       ) : (
-        <AppText
-          variant="captionStrong"
-          color={isReached ? colors.inverseText : colors.text}
-        >
+        <AppText variant="captionStrong" color={isReached ? colors.inverseText : colors.text}>
           {index + 1}
         </AppText>
       )}

@@ -3,7 +3,7 @@ import { checkLoad } from '../../domain/herd/work/loads';
 import { useAnimalSelection } from './useAnimalSelection';
 import { useIdSet } from './useIdSet';
 
-/** A load that is being put together. `undecidedAnimals` are in withdrawal and not yet confirmed. */
+/** A load that is being put together. */
 export function useLoadDraft(herd) {
   const selection = useAnimalSelection(herd);
   const { selectedAnimals, setSelected } = selection;
@@ -12,9 +12,6 @@ export function useLoadDraft(herd) {
   const [buyer, setBuyer] = useState('');
   const [confirmedIds, setConfirmed] = useIdSet();
   const date = chosenDate ?? today;
-  const entries = useMemo(() => checkLoad(selectedAnimals, date), [selectedAnimals, date]);
-  const warnedAnimals = entries.filter(({ withdrawal }) => withdrawal).map(({ animal }) => animal);
-  const undecidedAnimals = warnedAnimals.filter(({ id }) => !confirmedIds.has(id));
 
   function setDate(nextDate) {
     // A confirmation holds only for the date on which it was given.
@@ -38,14 +35,19 @@ export function useLoadDraft(herd) {
     today,
     date,
     buyer,
-    entries,
-    undecidedAnimals,
     confirmedIds,
-    confirmedCount: warnedAnimals.length - undecidedAnimals.length,
     setDate,
     setBuyer,
     setConfirmed,
     removeAnimals,
     buildInput,
   };
+}
+
+/** The withdrawal check of a draft. `undecidedAnimals` are in withdrawal and not yet confirmed. */
+export function useLoadCheck({ selection: { selectedAnimals }, date, confirmedIds }) {
+  const entries = useMemo(() => checkLoad(selectedAnimals, date), [selectedAnimals, date]);
+  const warnedAnimals = entries.filter(({ withdrawal }) => withdrawal).map(({ animal }) => animal);
+  const undecidedAnimals = warnedAnimals.filter(({ id }) => !confirmedIds.has(id));
+  return { entries, undecidedAnimals, confirmedCount: warnedAnimals.length - undecidedAnimals.length };
 }

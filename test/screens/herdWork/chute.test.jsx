@@ -11,7 +11,8 @@ const ANIMALS = [buildCalf('1'), buildCalf('2'), buildAnimal({ tag: '412' }), bu
 
 async function openChute(options) {
   const { platform } = await renderHerd(ANIMALS, {
- prepare: (services) => commitInput(services, startChuteSession, { ...CHUTE_OPTIONS, ...options }) });
+    prepare: (services) => commitInput(services, startChuteSession, { ...CHUTE_OPTIONS, ...options }),
+  });
   await pressButton(/Resume the chute/);
   return platform;
 }

@@ -17,9 +17,8 @@ function getTagNumber(tagKey) {
 
 /** Returns the entries that equal `textKey` in the strictest form that any of them does. */
 function findClosestEntries(entries, textKey) {
-  const candidates = entries.filter(({ tagKey }) => tagKey[0] === textKey[0]);
   for (const toForm of TAG_FORMS) {
-    const matches = candidates.filter(({ tagKey }) => toForm(tagKey) === textKey);
+    const matches = entries.filter(({ tagKey }) => toForm(tagKey) === textKey);
     if (matches.length > 0) return matches;
   }
   return [];
@@ -33,13 +32,16 @@ export function lookUpTag(entries, text, isExpected = () => true) {
   const textKey = getTagKey(text);
   if (textKey === '') return { match: null, suggestions: [], isUnknown: false };
 
-  const expectedEntries = findClosestEntries(entries.filter(isExpected), textKey);
+  // The patterns are slow on thousands of tags, so they run only on those that can fit.
+  const candidates = entries.filter(({ tagKey }) => tagKey[0] === textKey[0]);
+  const expectedEntries = findClosestEntries(candidates.filter(isExpected), textKey);
   const match = expectedEntries.length === 1 ? expectedEntries[0] : null;
-  const closestEntries = [...expectedEntries, ...findClosestEntries(entries, textKey)];
+  const closestEntries = [...expectedEntries, ...findClosestEntries(candidates, textKey)];
   const partialMatches = entries.filter(({ tagKey }) => tagKey.includes(textKey));
+  const tagNumber = getTagNumber(textKey);
   const suggestions = new Set([
     ...closestEntries,
-    ...partialMatches.filter(({ tagKey }) => getTagNumber(tagKey) === getTagNumber(textKey)),
+    ...partialMatches.filter(({ tagKey }) => getTagNumber(tagKey) === tagNumber),
     ...partialMatches.filter(({ tagKey }) => tagKey.startsWith(textKey)),
   ]);
   suggestions.delete(match);

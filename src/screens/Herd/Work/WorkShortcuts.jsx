@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   shortcut: {
     minHeight: touchTargets.large,
     flexGrow: 1,
- minWidth: '28%',
+    minWidth: '28%',
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.sm,

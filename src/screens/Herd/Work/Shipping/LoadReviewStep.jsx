@@ -10,6 +10,7 @@ import InputBox from '../../../../components/forms/InputBox';
 import { spacing } from '../../../../constants/theme';
 import { MAX_BUYER_LENGTH, shipLoad } from '../../../../domain/herd/work/loads';
 import { useCommit } from '../../../../hooks/herd/useCommit';
+import { useLoadCheck } from '../../../../hooks/herd/useLoadDraft';
 import { formatNumber } from '../../../../utils/formatNumbers';
 import AnimalList from '../../AnimalList';
 import StepFrame from '../StepFrame';
@@ -35,7 +36,7 @@ function WithdrawalDecision({ animal, draft }) {
   );
 }
 
-function LoadFields({ draft }) {
+function LoadFields({ draft, check }) {
   return (
     <View style={styles.header}>
       <FieldLayout label="Buyer" isOptional>
@@ -51,10 +52,10 @@ function LoadFields({ draft }) {
       <FieldLayout label="Shipping date">
         <DateInput label="Shipping date" value={draft.date} maxDate={draft.today} onChange={draft.setDate} />
       </FieldLayout>
-      {draft.entries.length > 0 ? (
+      {check.entries.length > 0 ? (
         <WithdrawalCheck
-          undecidedAnimals={draft.undecidedAnimals}
-          confirmedCount={draft.confirmedCount}
+          undecidedAnimals={check.undecidedAnimals}
+          confirmedCount={check.confirmedCount}
           onRemove={draft.removeAnimals}
           onConfirm={(animals) => draft.setConfirmed(animals, true)}
         />
@@ -66,7 +67,8 @@ function LoadFields({ draft }) {
 /** Lists a `draft` from `useLoadDraft`, withdrawals first, and ships it once each is removed or confirmed. */
 export default function LoadReviewStep({ draft, onShipped, ...frameProps }) {
   const { runCommit, isPending, errorMessage } = useCommit();
-  const { entries, undecidedAnimals, today } = draft;
+  const check = useLoadCheck(draft);
+  const { entries, undecidedAnimals } = check;
   const isBlocked = undecidedAnimals.length > 0;
 
   const footer = (
@@ -88,11 +90,11 @@ export default function LoadReviewStep({ draft, onShipped, ...frameProps }) {
     <StepFrame {...frameProps} footer={footer} hasOwnList>
       <AnimalList
         entries={entries}
-        header={<LoadFields draft={draft} />}
+        header={<LoadFields draft={draft} check={check} />}
         emptyState={<EmptyState icon="exit" title="This load is empty" message="Go back to pick animals." />}
         renderRow={(entry) => (
           <>
-            <LoadAnimalRow entry={entry} today={today} />
+            <LoadAnimalRow entry={entry} today={draft.today} />
             {entry.withdrawal ? <WithdrawalDecision animal={entry.animal} draft={draft} /> : null}
           </>
         )}

@@ -12,7 +12,7 @@ function Shipping({ herd }) {
   const { navigate } = useNavigation();
   const draft = useLoadDraft(herd);
   const { stepIndex, goToNextStep, replaceFlow } = useSteps({
-    isDirty: draft.entries.length > 0,
+    isDirty: draft.selection.selectedAnimals.length > 0,
     discardTitle: 'Discard this load?',
   });
   const frameProps = { labels: STEP_LABELS, stepIndex };
