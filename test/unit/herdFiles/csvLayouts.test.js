@@ -79,6 +79,7 @@ describe('the columns', () => {
     ['Ear Tag No.,Gender,D.O.B. (m/d/y)', { tag: 'Ear Tag No.', sex: 'Gender', birthDate: 'D.O.B. (m/d/y)' }],
     ['Cow #,Calf #,Calving Date', { tag: 'Calf #', damTag: 'Cow #', birthDate: 'Calving Date' }],
     ['Cow #,Calving Date,Born', { tag: 'Cow #', birthDate: 'Born' }],
+    ['Tag,B/H', { tag: 'Tag', sex: 'B/H' }],
     ['Cow #,Calving Date', { tag: 'Cow #' }],
     ['Tag,Calf Tag', { tag: 'Calf Tag', damTag: 'Tag' }],
     ['Animal ID,Dam ID', { tag: 'Animal ID', damTag: 'Dam ID' }],

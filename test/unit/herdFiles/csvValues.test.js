@@ -97,6 +97,7 @@ describe('a sex', () => {
     ['STR', '', 'steer'],
     ['bull calf', '', 'bull'],
     ['Bred Heifer', '', 'heifer'],
+    ['1st calf heifer', '', 'heifer'],
     ['Heifer', 'Cow', 'cow'],
     ['Steer', 'Bull', 'steer'],
     ['F', 'Cow', 'cow'],

@@ -46,6 +46,7 @@ export function isBlankValue(text) {
 export function parseSex(text) {
   const words = text
     .toLowerCase()
+    .replace(/\b(?:1st|2nd)\b/, '')
     .split(/[^a-z]+/)
     .filter(Boolean);
   if (words.length === 1 && SEX_BY_LETTER.has(words[0])) return SEX_BY_LETTER.get(words[0]);

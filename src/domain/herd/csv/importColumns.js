@@ -32,7 +32,10 @@ export const IMPORT_FIELDS = [
   {
     name: 'sex',
     label: 'Sex',
-    headers: combineWords(['', 'calf', 'animal'], ['sex', 'gender', 'sexcode', 'sexofcalf']),
+    headers: combineWords(
+      ['', 'calf', 'animal'],
+      ['sex', 'gender', 'sexcode', 'sexofcalf', 'bh', 'bhs', 'mf'],
+    ),
   },
   {
     name: 'birthDate',
