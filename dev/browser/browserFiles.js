@@ -1,4 +1,5 @@
-import { collectBytes, createBytesReader, createFakeFiles } from '../../test/fakes/fakeFiles';
+import { createBytesReader } from '../../src/services/zip/zipReader';
+import { collectBytes, createFakeFiles } from '../../test/fakes/fakeFiles';
 
 const CACHE_NAME = 'dev-files';
 

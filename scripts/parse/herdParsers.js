@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { planImport } from '../../src/domain/herd/csv/importPlan';
 import { createHerd } from '../../src/domain/herd/records';
 import { readImportRows, readSpreadsheet } from '../../src/services/herd/csv/csvImport';
+import { createBytesReader } from '../../src/services/zip/zipReader';
 import { toDateString } from '../../src/utils/dates';
-import { createBytesReader } from '../../test/fakes/fakeFiles';
 
 /** Plans an import into an empty herd. The rows that the app would ask about count as rejected. */
 async function parseHerdCsv(bytes) {

@@ -1,8 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
-
-export function createBytesReader(bytes) {
-  return { size: bytes.length, readBytes: async (offset, length) => bytes.slice(offset, offset + length) };
-}
+import { createBytesReader } from '../../src/services/zip/zipReader';
 
 /** Resolves to all bytes that `writeContent(appendBytes)` appends. */
 export async function collectBytes(writeContent) {

@@ -8,7 +8,7 @@ import { createFakeNetwork } from './fakeNetwork';
 import { createFakePhotos } from './fakePhotos';
 import { createFakeStorage } from './fakeStorage';
 
-export const DEFAULT_TEST_TIME = '2026-10-22T09:30:00-06:00';
+const DEFAULT_TEST_TIME = '2026-10-22T09:30:00-06:00';
 
 /**
  * An in-memory counterpart of `createDevicePlatform`, with controls for tests: `network`, `openedUrls` and

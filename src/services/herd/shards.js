@@ -7,7 +7,7 @@ const MAX_VALUE_BYTES = 1_900_000;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** Hashes the whole id, because ids from a backup file need not be random. */
-export function getShardIndex(animalId) {
+function getShardIndex(animalId) {
   let hash = 0;
   for (let index = 0; index < animalId.length; index += 1) {
     hash = Math.imul(hash ^ animalId.charCodeAt(index), 16777619);

@@ -13,6 +13,7 @@ import {
 } from '../../../domain/herd/backup/recordValidation';
 import { sanitizeSettings } from '../../../domain/herd/backup/restoredSettings';
 import { listPhotoFileNames } from '../../../domain/herd/photoNames';
+import { readZipDirectory, readZipEntry, startsWithZipEntry, ZipFormatError } from '../../zip/zipReader';
 import { mapWithProgress, scaleProgress } from '../progress';
 import {
   ANIMAL_DIRECTORY,
@@ -21,7 +22,6 @@ import {
   MANIFEST_ENTRY_NAME,
   PHOTO_DIRECTORY,
 } from './backupFormat';
-import { readZipDirectory, readZipEntry, startsWithZipEntry, ZipFormatError } from './zipArchive';
 
 const MAX_ENTRY_BYTES = 32 * 2 ** 20;
 // Just above what the herd store can hold.

@@ -1,8 +1,8 @@
 import { UserFacingError } from '../../../domain/errors';
 import { toDateString } from '../../../utils/dates';
+import { ZipCapacityError } from '../../zip/zipWriter';
 import { readBackup } from './backupReader';
 import { writeBackup } from './backupWriter';
-import { ZipCapacityError } from './zipArchive';
 
 const TOO_LARGE_MESSAGE =
   'Your photos are too large for one backup, which holds 4 GB. Remove some, then try again.';

@@ -1,9 +1,9 @@
 import { strToU8 } from 'fflate';
 import { countRecords } from '../../../domain/herd/backup/backupStatus';
 import { listPhotoFileNames } from '../../../domain/herd/photoNames';
+import { createZipWriter } from '../../zip/zipWriter';
 import { mapWithProgress, splitIntoBatches } from '../progress';
 import { FORMAT_VERSION, getAnimalEntryName, MANIFEST_ENTRY_NAME, PHOTO_DIRECTORY } from './backupFormat';
-import { createZipWriter } from './zipArchive';
 
 const ANIMALS_PER_ENTRY = 25;
 

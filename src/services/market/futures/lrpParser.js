@@ -1,11 +1,12 @@
 import { sort } from 'd3-array';
 import { addDaysToDate, isDateString, toMonthString } from '../../../utils/dates';
 import { ParseError } from '../../sourceErrors';
+import { inflateZipEntry, verifyDeflatedEntry } from '../../zip/zipInflate';
+import { createBytesReader, readZipDirectory } from '../../zip/zipReader';
 import { createSteerRowReader } from './lrpRowReader';
-import { inflateZipMember, listZipMembers, verifyZipMember } from './zipMembers';
 
-const RATE_MEMBER_CODE = 'A00630';
-const MAX_MEMBER_SIZE = 100 * 1024 * 1024;
+const RATE_ENTRY_CODE = 'A00630';
+const MAX_ENTRY_BYTES = 100 * 1024 * 1024;
 // Ten end dates each for fed and feeder steers.
 const FULL_QUOTE_COUNT = 20;
 // The coverage price is rounded to the cent.
@@ -36,7 +37,12 @@ function isFullDay(rows) {
  * Returns the distinct steer rows, which repeat for each state and coverage level. Reading stops at a full,
  * self-consistent day. Any other result could be a symptom of corruption, so the checksum must confirm it.
  */
-async function readSteerRows(member) {
+async function readSteerRows(reader) {
+  const [, entry] =
+    [...(await readZipDirectory(reader))].find(([name]) => name.includes(RATE_ENTRY_CODE)) ?? [];
+  if (!entry) return [];
+  if (entry.inflatedSize > MAX_ENTRY_BYTES) throw new Error(`The rate file exceeds ${MAX_ENTRY_BYTES} bytes`);
+
   const rowsByKey = new Map();
   const listRows = () => [...rowsByKey.values()];
   const readChunk = createSteerRowReader((row) => {
@@ -45,8 +51,8 @@ async function readSteerRows(member) {
     if (hasValue && !rowsByKey.has(key)) rowsByKey.set(key, row);
   });
 
-  await inflateZipMember(member, readChunk, () => isFullDay(listRows()));
-  if (!isFullDay(listRows())) await verifyZipMember(member);
+  await inflateZipEntry(reader, entry, readChunk, () => isFullDay(listRows()));
+  if (!isFullDay(listRows())) await verifyDeflatedEntry(reader, entry);
   return listRows();
 }
 
@@ -64,9 +70,9 @@ function buildQuote(row) {
  * quote per end date. A day without cattle rows gives a null `quoteDate` and no quotes.
  */
 export async function parseLrpArchive(bytes) {
-  const member = listZipMembers(bytes).find(({ name }) => name.includes(RATE_MEMBER_CODE));
-  if (member?.size > MAX_MEMBER_SIZE) throw new ParseError(`${member.name} exceeds MAX_MEMBER_SIZE`);
-  const rows = member ? await readSteerRows(member) : [];
+  const rows = await readSteerRows(createBytesReader(bytes)).catch((error) => {
+    throw new ParseError(`Cannot read the LRP archive: ${error.message}`, { cause: error });
+  });
   if (rows.length === 0) return { quoteDate: null, quotes: [] };
 
   const latestDate = sort(rows.map((row) => row.quoteDate)).at(-1);

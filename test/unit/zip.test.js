@@ -1,12 +1,12 @@
 import { strToU8, unzipSync } from 'fflate';
 import {
-  createZipWriter,
+  createBytesReader,
   readZipDirectory,
   readZipEntry,
-  ZipCapacityError,
   ZipFormatError,
-} from '../../../src/services/herd/backup/zipArchive';
-import { collectBytes, createBytesReader } from '../../fakes/fakeFiles';
+} from '../../src/services/zip/zipReader';
+import { createZipWriter, ZipCapacityError } from '../../src/services/zip/zipWriter';
+import { collectBytes } from '../fakes/fakeFiles';
 
 const ZIP_SIGNATURES = 'PK\x03\x04PK\x07\x08PK\x01\x02PK\x05\x06';
 const ENTRIES = { 'a.json': strToU8('[1]'), 'b.jpg': strToU8(`start${ZIP_SIGNATURES}end`) };
@@ -29,6 +29,12 @@ async function readArchive(bytes) {
 
 test('reads back an entry that contains ZIP signatures', async () => {
   expect(await readArchive(await writeArchive(Object.entries(ENTRIES)))).toEqual(ENTRIES);
+});
+
+test('reads an archive that ends with a comment', async () => {
+  const bytes = Buffer.concat([await writeArchive(Object.entries(ENTRIES)), Buffer.from('note')]);
+  bytes.writeUInt16LE('note'.length, bytes.length - 'note'.length - 2);
+  expect(await readArchive(new Uint8Array(bytes))).toEqual(ENTRIES);
 });
 
 test('writes an archive that another reader opens', async () => {

@@ -1,51 +1,33 @@
-// Uncompressed ZIP archives, written and read one entry at a time. The reader follows the central directory,
-// because fflate's streaming Unzip truncates an entry that contains a ZIP signature, and checks no CRC.
-import { strFromU8, Zip, ZipPassThrough } from 'fflate';
+// Reads ZIP archives by their central directory (PKWARE APPNOTE, section 4.3), because fflate's streaming Unzip
+// truncates an entry that contains a ZIP signature, accepts a truncated archive, and checks no CRC.
+// A `reader` is `{ size, readBytes(offset, length) }`.
+import { strFromU8, ZipPassThrough } from 'fflate';
 
 const LOCAL_HEADER = { signature: 0x04034b50, size: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, size: 46 };
 const END_RECORD = { signature: 0x06054b50, size: 22 };
 const MAX_NAME_BYTES = 128;
-// The largest values that the format holds without its ZIP64 extension, less room for the directory.
-const MAX_ENTRY_COUNT = 0xfffe;
-const MAX_CONTENT_BYTES = 2 ** 32 - 2 ** 25;
+const MAX_COMMENT_BYTES = 0xffff;
 
 export class ZipFormatError extends Error {}
-export class ZipCapacityError extends Error {}
 
 function assertFormat(isValid, message) {
   if (!isValid) throw new ZipFormatError(message);
 }
 
 /** fflate exposes its CRC-32 only as a property of a ZIP entry. */
-function computeCrc32(bytes) {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => {};
-  entry.push(bytes, true);
-  return entry.crc >>> 0;
+export function createCrc32() {
+  const passThrough = new ZipPassThrough('');
+  passThrough.ondata = () => {};
+  return {
+    addBytes: (bytes, isFinal) => passThrough.push(bytes, isFinal),
+    assertMatches: ({ crc, headerOffset }) =>
+      assertFormat(passThrough.crc >>> 0 === crc, `The entry at offset ${headerOffset} fails its CRC-32`),
+  };
 }
 
-/** Passes an archive to `appendBytes` in chunks. Call `finishArchive` after the last `addEntry`. */
-export function createZipWriter(appendBytes) {
-  let entryCount = 0;
-  let contentBytes = 0;
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    appendBytes(chunk);
-  });
-
-  function addEntry(name, bytes) {
-    entryCount += 1;
-    contentBytes += bytes.length;
-    if (entryCount > MAX_ENTRY_COUNT || contentBytes > MAX_CONTENT_BYTES) {
-      throw new ZipCapacityError(`${entryCount} entries of ${contentBytes} bytes exceed the ZIP format`);
-    }
-    const entry = new ZipPassThrough(name);
-    zip.add(entry);
-    entry.push(bytes, true);
-  }
-
-  return { addEntry, finishArchive: () => zip.end() };
+export function createBytesReader(bytes) {
+  return { size: bytes.length, readBytes: async (offset, length) => bytes.subarray(offset, offset + length) };
 }
 
 async function readRange(reader, offset, length) {
@@ -67,19 +49,28 @@ function viewRecord(bytes, offset, record) {
   };
 }
 
-async function readRecord(reader, offset, record) {
-  return viewRecord(await readRange(reader, offset, record.size), 0, record);
-}
-
 /** Resolves to whether the file starts with an entry called `name`, even if the rest of it is missing. */
 export async function startsWithZipEntry(reader, name) {
   if (reader.size < LOCAL_HEADER.size + name.length) return false;
   return strFromU8(await reader.readBytes(LOCAL_HEADER.size, name.length), true) === name;
 }
 
-/** Resolves to a Map from each entry's name to `{ crc, size, headerOffset }`. */
+/** The end record is followed only by the archive's comment, whose length it states. */
+async function readEndRecord(reader) {
+  const tailLength = Math.min(reader.size, END_RECORD.size + MAX_COMMENT_BYTES);
+  const tail = await readRange(reader, reader.size - tailLength, tailLength);
+  const view = new DataView(tail.buffer, tail.byteOffset, tail.length);
+  for (let offset = tailLength - END_RECORD.size; offset >= 0; offset -= 1) {
+    const isLastRecord = offset + END_RECORD.size + view.getUint16(offset + 20, true) === tailLength;
+    if (isLastRecord && view.getUint32(offset, true) === END_RECORD.signature)
+      return viewRecord(tail, offset, END_RECORD);
+  }
+  throw new ZipFormatError('The archive has no end record');
+}
+
+/** Resolves to a Map from each entry's name to `{ crc, size, inflatedSize, headerOffset }`. */
 export async function readZipDirectory(reader) {
-  const endRecord = await readRecord(reader, reader.size - END_RECORD.size, END_RECORD);
+  const endRecord = await readEndRecord(reader);
   const entryCount = endRecord.getUint16(10);
   const directorySize = endRecord.getUint32(12);
   const maxDirectorySize = entryCount * (DIRECTORY_HEADER.size + MAX_NAME_BYTES);
@@ -97,6 +88,7 @@ export async function readZipDirectory(reader) {
     const entry = {
       crc: header.getUint32(16),
       size: header.getUint32(20),
+      inflatedSize: header.getUint32(24),
       headerOffset: header.getUint32(42),
     };
     // Overlapping entries would let a small file fill the phone.
@@ -109,11 +101,21 @@ export async function readZipDirectory(reader) {
   return entries;
 }
 
-/** Resolves to the bytes of an `entry` from `readZipDirectory`, after verifying their checksum. */
-export async function readZipEntry(reader, { crc, size, headerOffset }) {
-  const header = await readRecord(reader, headerOffset, LOCAL_HEADER);
-  const contentOffset = headerOffset + LOCAL_HEADER.size + header.getUint16(26) + header.getUint16(28);
-  const bytes = await readRange(reader, contentOffset, size);
-  assertFormat(computeCrc32(bytes) === crc, `The entry at offset ${headerOffset} fails its CRC-32`);
+/** Resolves to the unverified bytes of an `entry` from `readZipDirectory`, as the archive stores them. */
+export async function readStoredBytes(reader, { size, headerOffset }) {
+  const header = viewRecord(await readRange(reader, headerOffset, LOCAL_HEADER.size), 0, LOCAL_HEADER);
+  return readRange(
+    reader,
+    headerOffset + LOCAL_HEADER.size + header.getUint16(26) + header.getUint16(28),
+    size,
+  );
+}
+
+/** Resolves to the bytes of an uncompressed `entry`, after verifying their checksum. */
+export async function readZipEntry(reader, entry) {
+  const bytes = await readStoredBytes(reader, entry);
+  const crc32 = createCrc32();
+  crc32.addBytes(bytes, true);
+  crc32.assertMatches(entry);
   return bytes;
 }
