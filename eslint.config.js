@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // Metro does not tree-shake, so importing these package roots would bundle all of their contents.
@@ -47,7 +47,11 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }],
       'import/order': [
         'error',
-        { groups: ['builtin', 'external', 'parent', 'sibling'], 'newlines-between': 'never' },
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          'newlines-between': 'never',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
       ],
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

@@ -2,9 +2,9 @@ import { range } from 'd3-array';
 import { addAnimals, markAnimals } from '../../src/domain/herd/animalChanges';
 import { addCalving } from '../../src/domain/herd/calvingChanges';
 import { chainChanges } from '../../src/domain/herd/changes';
-import { findActiveAnimal } from '../../src/domain/herd/tags';
 import { addTreatments } from '../../src/domain/herd/treatmentChanges';
 import { addDaysToDate } from '../../src/utils/dates';
+import { findActiveAnimal } from '../../test/fixtures/herdFixtures';
 import { getSampleNoise } from './sampleNoise';
 
 const COW_COUNT = 150;

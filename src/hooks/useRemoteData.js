@@ -75,3 +75,13 @@ export function useResourceRefresh() {
     return results.filter((result) => result.status === 'rejected').length;
   };
 }
+
+/** Returns one source that stands for failed `sources`, none of which has data. */
+export function combineEmptySources(sources) {
+  return {
+    data: null,
+    status: sources.some((source) => source.status === 'offline') ? 'offline' : 'unavailable',
+    isFetching: sources.some((source) => source.isFetching),
+    refresh: () => Promise.all(sources.map((source) => source.refresh())),
+  };
+}

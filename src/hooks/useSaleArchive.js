@@ -1,8 +1,8 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { AUCTION_MAX_AGE_MS, SALE_RETENTION_MONTHS } from '../constants/auctions';
-import { UserFacingError } from '../domain/errors';
 import { listRecentMonths } from '../domain/auctions/sales';
+import { UserFacingError } from '../domain/errors';
 import { UnreachableError } from '../services/sourceErrors';
 import { useAction } from './useAction';
 import { useToday } from './useClock';

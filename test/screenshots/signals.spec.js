@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { test } from '@playwright/test';
 import { clickButton, openApp, saveScreenshot, waitForText } from '../support/browserActions';
 
 const PREVIOUS_DAY = '2026-10-21T09:30:00-06:00';
@@ -66,8 +66,14 @@ test('unavailable sources', async ({ page }) => {
   await saveScreenshot(page, 'signals-futures-unavailable', /could not read/);
 });
 
-test('first launch without a signal', async ({ page }) => {
-  await openApp(page, { offline: true });
+test('unreachable sources with nothing stored', async ({ page }) => {
+  await openApp(page, {
+    seed: 'empty',
+    share: 'unreachable',
+    lrp: 'unreachable',
+    corn: 'unreachable',
+    cutout: 'refusing',
+  });
   await saveTiles(page, 'signals-tiles-empty', 'Nothing saved yet');
 });
 

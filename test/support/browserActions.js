@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 const LAYOUT_DELAY_MS = 200;
-export const PREVIEW_TIME = '2026-10-22T09:30:00-06:00';
+const PREVIEW_TIME = '2026-10-22T09:30:00-06:00';
 
 /**
  * Opens the dev entry at the time `now`, then `tab`. The other options form the query string that

@@ -5,7 +5,7 @@ import { curveLinear, curveStepAfter, line } from 'd3-shape';
 export const AXIS_FONT_SIZE = 12;
 const AXIS_CHARACTER_WIDTH = 7.2;
 const Y_TICK_COUNT = 4;
-const MARGIN = { top: 10, bottom: 26, left: 8 };
+const MARGIN = { top: 10, bottom: 30, left: 8 };
 const LABEL_GAP = 12;
 
 export const hasValue = (point) => point.y !== null;

@@ -4,7 +4,7 @@ import { roundTo } from '../../utils/numbers';
 
 // A "bucket key" is the `{ category, class, bucketLowLb }` that identifies a bucket within a sale.
 
-export function getBucketLowLb(weightLb) {
+function getBucketLowLb(weightLb) {
   return Math.floor(weightLb / BUCKET_WIDTH_LB) * BUCKET_WIDTH_LB;
 }
 

@@ -24,11 +24,6 @@ export function indexActiveTags(herd) {
   return animalsByTagKey;
 }
 
-/** Returns the active animal with `tag`, or null. For many tags, use `indexActiveTags`. */
-export function findActiveAnimal(herd, tag) {
-  return indexActiveTags(herd).get(getTagKey(tag)) ?? null;
-}
-
 /** Returns an unused tag from the dam's tag and the birth year: "412-27", or "412-27B" for a twin. */
 export function suggestCalfTag(herd, dam, birthDate) {
   const activeTags = indexActiveTags(herd);

@@ -2,7 +2,12 @@ import { descending } from 'd3-array';
 import { formatDate } from '../../utils/formatDates';
 import { describeDose, joinDetails } from './animalText';
 import { CALF_SEX_LABELS, EASE_LABELS, isActive } from './records';
-import { getLastClearDate, getLatestClearDates, getWithdrawalLabel } from './withdrawal';
+import {
+  getLabelledClearDate,
+  getLastClearDate,
+  getLatestClearDates,
+  getWithdrawalLabel,
+} from './withdrawal';
 
 function toTreatmentEvent(treatment, today) {
   const clearDate = getLastClearDate(getLatestClearDates([treatment]));
@@ -37,7 +42,7 @@ function toCalvingEvent({ id, date, calfSex, calfTag, isBornDead, birthWeightLb,
 }
 
 function toOverrideEvent(override, index, today) {
-  const clearDate = formatDate(override.meatClearDate ?? override.milkClearDate, today);
+  const clearDate = formatDate(getLabelledClearDate(override), today);
   return {
     kind: 'override',
     id: String(index),

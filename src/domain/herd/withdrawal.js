@@ -50,3 +50,8 @@ export function getLastClearDate({ meatClearDate, milkClearDate }) {
 export function getWithdrawalLabel({ meatClearDate }) {
   return meatClearDate ? 'Meat withdrawal' : 'Milk withdrawal';
 }
+
+/** Returns the clear date of the kind that `getWithdrawalLabel` names. */
+export function getLabelledClearDate({ meatClearDate, milkClearDate }) {
+  return meatClearDate ?? milkClearDate;
+}

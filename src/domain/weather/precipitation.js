@@ -12,7 +12,7 @@ export function formatAmount(precipIn, isComplete) {
 }
 
 /** As `formatAmount`, with the unit after a number: "0.61 in". */
-export function formatInches(precipIn, isComplete) {
+export function formatAmountWithUnit(precipIn, isComplete) {
   const amount = formatAmount(precipIn, isComplete);
   return /^\d/.test(amount) ? `${amount} in` : amount;
 }

@@ -11,6 +11,7 @@ import {
   getQuoteWeeklyChange,
 } from '../../domain/forecast/weeklyChanges';
 import { COMMODITIES } from '../../domain/signals/commodities';
+import { combineEmptySources } from '../../hooks/useRemoteData';
 import { useSettings } from '../../hooks/useSettings';
 import { useWindowQuotes } from '../../hooks/useWindowQuotes';
 import WeeklyChangeRow from './WeeklyChangeRow';
@@ -42,16 +43,10 @@ function buildFuturesRow(commodity, source, selection) {
 /** One state for the whole card while none of `sources` has data, instead of the same line in every row. */
 function NoDataCard({ sources }) {
   if (sources.some((source) => source.status === 'loading')) return <SkeletonCard title={TITLE} hasChart />;
-  const combinedSource = {
-    data: null,
-    status: sources.some((source) => source.status === 'offline') ? 'offline' : 'unavailable',
-    isFetching: sources.some((source) => source.isFetching),
-    refresh: () => sources.forEach((source) => source.refresh()),
-  };
   return (
     <Card gap={0}>
       <CardHeader title={TITLE} />
-      <SourceState source={combinedSource} title={TITLE} layout="screen" />
+      <SourceState source={combineEmptySources(sources)} title={TITLE} layout="screen" />
     </Card>
   );
 }

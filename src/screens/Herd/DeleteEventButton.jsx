@@ -1,18 +1,16 @@
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
-import { useAction } from '../../hooks/useAction';
+import { useCommit } from '../../hooks/herd/useCommit';
 import { useServices } from '../../hooks/useServices';
 
-/** Confirms with `message`, commits `createChange` and closes the `form`. `noun` is 'treatment' or 'calving'. */
-export default function DeleteEventButton({ form, noun, message, createChange }) {
-  const { dialogs, herdStore } = useServices();
-  const { runAction, errorMessage } = useAction();
+/** Confirms with `message`, commits `createChange` with `input`, and closes the `form`. */
+export default function DeleteEventButton({ form, noun, message, createChange, input }) {
+  const { dialogs } = useServices();
+  const { runCommit, errorMessage } = useCommit();
 
   async function confirmAndDelete() {
     const dialog = { title: `Delete this ${noun}?`, message, confirmLabel: 'Delete', isDestructive: true };
-    if (!(await dialogs.showConfirmDialog(dialog))) return;
-    await herdStore.commitChange(createChange);
-    form.closeForm();
+    if (await dialogs.showConfirmDialog(dialog)) runCommit(createChange, input, () => form.closeForm());
   }
 
   return (
@@ -22,7 +20,7 @@ export default function DeleteEventButton({ form, noun, message, createChange })
         label={`Delete ${noun}`}
         icon="trash-outline"
         variant="dangerOutline"
-        onPress={() => runAction(confirmAndDelete)}
+        onPress={confirmAndDelete}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import HeaderButton from '../../components/HeaderButton';
+import HeaderAction from '../../components/HeaderAction';
 
 const MAX_TITLE_LENGTH = 16;
 
@@ -13,13 +13,14 @@ function shortenTitle(title) {
 export default function HeaderOptions({ title, editableAnimalId }) {
   const navigation = useNavigation();
   useLayoutEffect(() => {
-    const buttonProps = editableAnimalId
-      ? { label: 'Edit', onPress: () => navigation.navigate('AnimalForm', { animalId: editableAnimalId }) }
-      : { label: 'Cancel', onPress: () => navigation.goBack() };
-    navigation.setOptions({
-      title: shortenTitle(title),
-      headerRight: () => <HeaderButton {...buttonProps} />,
-    });
-  }, [navigation, title, editableAnimalId]);
-  return null;
+    navigation.setOptions({ title: shortenTitle(title) });
+  }, [navigation, title]);
+
+  if (!editableAnimalId) return <HeaderAction label="Cancel" onPress={navigation.goBack} />;
+  return (
+    <HeaderAction
+      label="Edit"
+      onPress={() => navigation.navigate('AnimalForm', { animalId: editableAnimalId })}
+    />
+  );
 }

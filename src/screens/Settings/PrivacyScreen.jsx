@@ -14,7 +14,7 @@ const SECTIONS = [
   {
     icon: 'phone-portrait',
     title: 'Your herd stays on this phone',
-    text: 'Rimrock never sends your records, photos or calculator entries anywhere, and keeps them out of iCloud and Google backups. They leave only in a file you share, or if you copy this Android phone straight to a new one.',
+    text: 'Rimrock never sends your records, photos or calculator entries anywhere, and keeps them out of iCloud and Google backups. They leave only in a file you share, or if you copy this Android phone straight to a new one. What you delete stays in this phone’s recent snapshots until newer ones replace them.',
   },
   {
     icon: 'globe',

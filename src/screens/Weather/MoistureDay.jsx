@@ -5,7 +5,12 @@ import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import { colors, spacing } from '../../constants/theme';
-import { formatAmount, formatInches, formatSnowInches, hasSnow } from '../../domain/weather/precipitation';
+import {
+  formatAmount,
+  formatAmountWithUnit,
+  formatSnowInches,
+  hasSnow,
+} from '../../domain/weather/precipitation';
 import { formatDateAs } from '../../utils/formatDates';
 import { formatNumber, formatPercent } from '../../utils/formatNumbers';
 
@@ -18,7 +23,7 @@ const MIN_SCALE_IN = 0.25;
 function describeDay(day) {
   return [
     day.precipPct === null ? 'Chance not forecast' : `${formatPercent(day.precipPct)} chance`,
-    day.precipIn === null ? 'amount not forecast' : formatInches(day.precipIn, day.isAmountComplete),
+    day.precipIn === null ? 'amount not forecast' : formatAmountWithUnit(day.precipIn, day.isAmountComplete),
     hasSnow(day) && `${formatSnowInches(day.snowIn)} of snow`,
   ]
     .filter(Boolean)

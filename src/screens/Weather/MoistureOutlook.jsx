@@ -6,7 +6,7 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import { colors, spacing } from '../../constants/theme';
 import { buildPrecipitationOutlook, sumKnownValues } from '../../domain/weather/hourlyForecast';
-import { formatInches, formatSnowInches, hasSnow } from '../../domain/weather/precipitation';
+import { formatAmountWithUnit, formatSnowInches, hasSnow } from '../../domain/weather/precipitation';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MoistureDayColumn, MoistureDayRow } from './MoistureDay';
 
@@ -22,7 +22,7 @@ export default function MoistureOutlook({ hours }) {
     <>
       <CardHeader title="Moisture, next 5 days">
         <AppText variant="title" color={colors.water}>
-          {formatInches(totals.precipIn, isAmountComplete)}
+          {formatAmountWithUnit(totals.precipIn, isAmountComplete)}
         </AppText>
       </CardHeader>
       {isLargeText ? (

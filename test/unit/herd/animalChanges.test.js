@@ -8,8 +8,13 @@ import {
 } from '../../../src/domain/herd/animalChanges';
 import { addCalving } from '../../../src/domain/herd/calvingChanges';
 import { createHerd } from '../../../src/domain/herd/records';
-import { findActiveAnimal } from '../../../src/domain/herd/tags';
-import { buildAnimal, buildCalvingInput, runChange, TEST_TODAY } from '../../fixtures/herdFixtures';
+import {
+  findActiveAnimal,
+  buildAnimal,
+  buildCalvingInput,
+  runChange,
+  TEST_TODAY,
+} from '../../fixtures/herdFixtures';
 
 const COW = buildAnimal({ tag: 'A12', birthDate: '2022-03-09', treatments: [{ date: '2026-10-01' }] });
 const SOLD_COW = buildAnimal({ tag: 'a12', status: 'sold', statusDate: '2025-10-01' });

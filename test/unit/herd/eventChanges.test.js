@@ -1,8 +1,14 @@
 import { addCalving, deleteCalving, updateCalving } from '../../../src/domain/herd/calvingChanges';
 import { createHerd } from '../../../src/domain/herd/records';
-import { findActiveAnimal, suggestCalfTag } from '../../../src/domain/herd/tags';
+import { suggestCalfTag } from '../../../src/domain/herd/tags';
 import { addTreatments, updateTreatment } from '../../../src/domain/herd/treatmentChanges';
-import { buildAnimal, buildCalvingInput, buildTreatmentInput, runChange } from '../../fixtures/herdFixtures';
+import {
+  findActiveAnimal,
+  buildAnimal,
+  buildCalvingInput,
+  buildTreatmentInput,
+  runChange,
+} from '../../fixtures/herdFixtures';
 
 const HEIFER = buildAnimal({ tag: '412', sex: 'heifer', birthDate: '2024-03-09', treatments: [{}] });
 const STEER = buildAnimal({ tag: 'S1', sex: 'steer' });

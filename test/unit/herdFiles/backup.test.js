@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { strToU8, unzipSync } from 'fflate';
+import { seedSampleHerd } from '../../../dev/sampleData/sampleHerd';
 import { DEFAULT_SETTINGS } from '../../../src/constants/defaultSettings';
 import { SETTING_SCHEMAS } from '../../../src/domain/herd/backup/restoredSettings';
 import { createHerd } from '../../../src/domain/herd/records';
 import { shipLoad } from '../../../src/domain/herd/work/loads';
-import { seedSampleHerd } from '../../../dev/sampleData/sampleHerd';
 import { animalsArbitrary } from '../../fixtures/herdArbitraries';
 import { buildAnimal, generateAnimals } from '../../fixtures/herdFixtures';
 import {

@@ -1,5 +1,5 @@
-import * as fc from 'fast-check';
 import { sort } from 'd3-array';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { createHerd } from '../../../src/domain/herd/records';
 import { animalsArbitrary } from '../../fixtures/herdArbitraries';

@@ -1,5 +1,5 @@
 import { formatAlertTiming } from '../../../src/domain/weather/alerts';
-import { formatInches } from '../../../src/domain/weather/precipitation';
+import { formatAmountWithUnit } from '../../../src/domain/weather/precipitation';
 import { getSkyStyle, isSunUp } from '../../../src/domain/weather/sky';
 import { convertForecastText, formatTemperature } from '../../../src/domain/weather/temperature';
 import { formatWind } from '../../../src/domain/weather/wind';
@@ -51,7 +51,7 @@ test.each([
   [0, true, '0 in'],
   [null, false, '–'],
 ])('formats %s inches (complete: %s) as %s', (precipIn, isComplete, expected) => {
-  expect(formatInches(precipIn, isComplete)).toBe(expected);
+  expect(formatAmountWithUnit(precipIn, isComplete)).toBe(expected);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { sort } from 'd3-array';
 import { SEX_LABELS } from '../records';
-import { getSaleWithdrawal, getWithdrawalLabel } from '../withdrawal';
+import { getLabelledClearDate, getSaleWithdrawal, getWithdrawalLabel } from '../withdrawal';
 import { describeSexCounts } from './loads';
 
 const ANIMAL_HEADINGS = ['Tag', 'Sex', 'Breed', 'Date of birth', 'Withdrawal on shipping date'];
@@ -24,7 +24,7 @@ const TREATMENT_HEADINGS = {
 
 function describeWithdrawal(withdrawal) {
   if (!withdrawal) return 'Clear';
-  return `${getWithdrawalLabel(withdrawal)} through ${withdrawal.meatClearDate ?? withdrawal.milkClearDate}`;
+  return `${getWithdrawalLabel(withdrawal)} through ${getLabelledClearDate(withdrawal)}`;
 }
 
 function buildAnimalRows(animal, shippingDate) {

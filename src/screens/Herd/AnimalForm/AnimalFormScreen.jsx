@@ -29,9 +29,12 @@ export default function AnimalFormScreen({ route }) {
   const addAnotherButton = (
     <Button label="Save and add another" variant="outline" onPress={() => form.saveForm(startNextAnimal)} />
   );
-  // The key remounts the fields for each next animal, which scrolls back to its tag.
   return (
-    <FormScreen key={lastAddedAnimal?.id} form={form} secondaryButton={animal ? null : addAnotherButton}>
+    <FormScreen
+      scrollResetKey={lastAddedAnimal?.id}
+      form={form}
+      secondaryButton={animal ? null : addAnotherButton}
+    >
       <HeaderOptions title={animal ? `Edit ${animal.tag}` : 'Add animal'} />
       {lastAddedAnimal ? (
         <Notice tone="action" message={`${lastAddedAnimal.tag} added. Who’s next?`} />

@@ -7,8 +7,7 @@ import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import { deleteAnimal } from '../../../domain/herd/animalChanges';
 import { isActive, listCalves } from '../../../domain/herd/records';
-import { useAction } from '../../../hooks/useAction';
-import { useServices } from '../../../hooks/useServices';
+import { useCommit } from '../../../hooks/herd/useCommit';
 import { formatCount } from '../../../utils/formatNumbers';
 
 function describeLoss({ treatments, calvings, photoUri }) {
@@ -19,13 +18,11 @@ function describeLoss({ treatments, calvings, photoUri }) {
 /** The confirm step of deleting `animal`. It counts what is lost, and offers to keep the history instead. */
 export default function DeleteAnimalSheet({ herd, animal, form, onClose }) {
   const navigation = useNavigation();
-  const { herdStore } = useServices();
-  const { runAction, isPending, errorMessage } = useAction();
+  const { runCommit, isPending, errorMessage } = useCommit();
   const animalId = animal.id;
   const calfCount = listCalves(herd, animalId).length;
 
-  async function deleteAndLeave() {
-    await herdStore.commitChange((latestHerd, context) => deleteAnimal(latestHerd, { animalId }, context));
+  function leaveForm() {
     onClose();
     form.closeForm(navigation.popToTop);
   }
@@ -56,7 +53,7 @@ export default function DeleteAnimalSheet({ herd, animal, form, onClose }) {
         label="Delete for good"
         variant="danger"
         isBusy={isPending}
-        onPress={() => runAction(deleteAndLeave)}
+        onPress={() => runCommit(deleteAnimal, { animalId }, leaveForm)}
       />
     </Sheet>
   );

@@ -48,7 +48,8 @@ export default function CalvingFormScreen({ route }) {
           form={form}
           noun="calving"
           message={`It will be removed from the history of ${dam.tag}.${hasCalfRecord ? ' The calf’s own record stays.' : ''}`}
-          createChange={(latestHerd, context) => deleteCalving(latestHerd, { damId, calvingId }, context)}
+          createChange={deleteCalving}
+          input={{ damId, calvingId }}
         />
       ) : null}
     </FormScreen>

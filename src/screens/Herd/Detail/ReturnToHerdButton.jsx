@@ -2,12 +2,12 @@ import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { returnToHerd } from '../../../domain/herd/animalChanges';
 import { DUPLICATE_TAG_MESSAGE } from '../../../domain/herd/tags';
-import { useAction } from '../../../hooks/useAction';
+import { useCommit } from '../../../hooks/herd/useCommit';
 import { useServices } from '../../../hooks/useServices';
 
 export default function ReturnToHerdButton({ animal }) {
-  const { herdStore, dialogs, haptics } = useServices();
-  const { runAction, errorMessage } = useAction();
+  const { dialogs } = useServices();
+  const { runCommit, errorMessage } = useCommit();
 
   async function confirmAndReturn() {
     const dialog = {
@@ -15,21 +15,14 @@ export default function ReturnToHerdButton({ animal }) {
       message: `This removes the date it was marked ${animal.status}.`,
       confirmLabel: 'Return',
     };
-    if (!(await dialogs.showConfirmDialog(dialog))) return;
-    await herdStore.commitChange((herd, context) => returnToHerd(herd, { animalId: animal.id }, context));
-    haptics.playSuccess();
+    if (await dialogs.showConfirmDialog(dialog)) runCommit(returnToHerd, { animalId: animal.id });
   }
 
   const hint =
     errorMessage === DUPLICATE_TAG_MESSAGE ? 'Tap Edit and give this animal another tag first.' : null;
   return (
     <>
-      <Button
-        label="Return to herd"
-        icon="arrow-undo"
-        variant="outline"
-        onPress={() => runAction(confirmAndReturn)}
-      />
+      <Button label="Return to herd" icon="arrow-undo" variant="outline" onPress={confirmAndReturn} />
       {errorMessage ? <Notice tone="danger" message={errorMessage} detail={hint} /> : null}
     </>
   );

@@ -7,7 +7,7 @@ import { colors } from '../../../constants/theme';
 import { UserFacingError } from '../../../domain/errors';
 import { setAnimalStatus } from '../../../domain/herd/animalChanges';
 import { createStatusSchema } from '../../../domain/herd/schemas';
-import { getSaleWithdrawal, getWithdrawalLabel } from '../../../domain/herd/withdrawal';
+import { getLabelledClearDate, getSaleWithdrawal, getWithdrawalLabel } from '../../../domain/herd/withdrawal';
 import { useHerd } from '../../../hooks/herd/useHerd';
 import { useToday } from '../../../hooks/useClock';
 import { useForm } from '../../../hooks/useForm';
@@ -18,7 +18,7 @@ import HeaderOptions from '../HeaderOptions';
 import WithdrawalBanner from './WithdrawalBanner';
 
 function buildWithdrawalDialog({ tag }, withdrawal) {
-  const clearDate = formatDate(withdrawal.meatClearDate ?? withdrawal.milkClearDate);
+  const clearDate = formatDate(getLabelledClearDate(withdrawal));
   return {
     title: `${tag} is still in withdrawal`,
     message: `${getWithdrawalLabel(withdrawal)} runs through ${clearDate}. Selling before it ends can leave illegal drug residue. If you go ahead, that is noted in the history.`,

@@ -3,7 +3,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import { colors, radii, spacing } from '../../../constants/theme';
-import { getSaleWithdrawal, getWithdrawalLabel } from '../../../domain/herd/withdrawal';
+import { getLabelledClearDate, getSaleWithdrawal, getWithdrawalLabel } from '../../../domain/herd/withdrawal';
 import { countDaysBetween } from '../../../utils/dates';
 import { formatDate } from '../../../utils/formatDates';
 import { formatCount } from '../../../utils/formatNumbers';
@@ -14,7 +14,7 @@ export default function WithdrawalBanner({ animal, date, today }) {
   if (!withdrawal) return null;
 
   const { meatClearDate, milkClearDate } = withdrawal;
-  const clearDate = meatClearDate ?? milkClearDate;
+  const clearDate = getLabelledClearDate(withdrawal);
   const dayCount = countDaysBetween(date, clearDate);
   const remainingTime = dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'last day';
   return (

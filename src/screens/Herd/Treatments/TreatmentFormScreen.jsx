@@ -40,9 +40,8 @@ export default function TreatmentFormScreen({ route }) {
           form={form}
           noun="treatment"
           message={`${treatment.product} and its withdrawal dates will be removed from ${animal.tag}.`}
-          createChange={(latestHerd, context) =>
-            deleteTreatments(latestHerd, { animalId, treatmentIds: [treatmentId] }, context)
-          }
+          createChange={deleteTreatments}
+          input={{ animalId, treatmentIds: [treatmentId] }}
         />
       ) : null}
     </FormScreen>

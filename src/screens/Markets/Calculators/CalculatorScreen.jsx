@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
-import { useEffectEvent, useLayoutEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import ErrorNotice from '../../../components/ErrorNotice';
-import HeaderButton from '../../../components/HeaderButton';
+import HeaderAction from '../../../components/HeaderAction';
 import Screen from '../../../components/Screen';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
@@ -28,7 +26,6 @@ function buildPendingAnswer({ fields, values, errors }) {
  * `{ overline, figure, unit, details }`, or null while an input is missing or invalid.
  */
 export default function CalculatorScreen({ form, answer, sources, resetMessage, children }) {
-  const navigation = useNavigation();
   const { dialogs } = useServices();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isLargeText = useIsLargeText();
@@ -37,24 +34,19 @@ export default function CalculatorScreen({ form, answer, sources, resetMessage, 
   const Answer = isCompact ? AnswerBar : AnswerCard;
   const shownAnswer = answer ?? buildPendingAnswer(form);
 
-  const confirmReset = useEffectEvent(() => {
+  async function confirmReset() {
     const dialog = {
       title: 'Start over?',
       message: resetMessage,
       confirmLabel: 'Start over',
       isDestructive: true,
     };
-    dialogs.showConfirmDialog(dialog).then((isConfirmed) => isConfirmed && form.resetValues());
-  });
-
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => <HeaderButton label="Reset" onPress={() => confirmReset()} />,
-    });
-  }, [navigation]);
+    if (await dialogs.showConfirmDialog(dialog)) form.resetValues();
+  }
 
   return (
     <FormikProvider value={form.formik}>
+      <HeaderAction label="Reset" onPress={confirmReset} />
       <Screen
         // The offline banner is fixed too, so it gives its room to the inputs while the keyboard is open.
         sources={isKeyboardVisible ? [] : sources}

@@ -8,8 +8,8 @@ import { useToday } from '../../../hooks/useClock';
 import { formatDate } from '../../../utils/formatDates';
 import { formatUsd } from '../../../utils/formatNumbers';
 import LatestPrice from './LatestPrice';
-import PriceHistoryChart from './PriceHistoryChart';
 import RecentReportsCard from './RecentReportsCard';
+import ReportHistoryChart from './ReportHistoryChart';
 import { formatOptionalPrice } from './signalText';
 
 const TABLE_DAY_COUNT = 5;
@@ -55,7 +55,7 @@ export default function CutoutSection({ days, reportUrl }) {
         {spread === null ? null : (
           <AppText variant="bodyStrong">{`Choice–Select spread ${formatUsd(spread)}`}</AppText>
         )}
-        <PriceHistoryChart title="Cutout by day" records={days} dateField="date" lines={PRICES} />
+        <ReportHistoryChart title="Cutout by day" records={days} dateField="date" lines={PRICES} />
       </Card>
       <Notice
         icon="time"

@@ -6,8 +6,8 @@ import { useToday } from '../../../hooks/useClock';
 import { formatDate } from '../../../utils/formatDates';
 import { formatNumber } from '../../../utils/formatNumbers';
 import LatestPrice from './LatestPrice';
-import PriceHistoryChart from './PriceHistoryChart';
 import RecentReportsCard from './RecentReportsCard';
+import ReportHistoryChart from './ReportHistoryChart';
 import { formatOptionalPrice } from './signalText';
 
 const TABLE_WEEK_COUNT = 8;
@@ -52,7 +52,7 @@ export default function FedCashSection({ weeks, reportUrl }) {
           ))}
         </Columns>
         {/* The dressed price is over $100 higher, and on a shared axis it would flatten both lines. */}
-        <PriceHistoryChart
+        <ReportHistoryChart
           title="Live price by week"
           records={weeks}
           dateField="weekEnding"

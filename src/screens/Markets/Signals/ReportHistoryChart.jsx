@@ -10,7 +10,7 @@ import { formatOptionalPrice, formatUsdTick } from './signalText';
 const MAX_SHORT_RECORD_COUNT = 26;
 
 /** Charts dated `records`, with one line for each `{ label, field }` of `lines`. */
-export default function PriceHistoryChart({ title, records, dateField, lines }) {
+export default function ReportHistoryChart({ title, records, dateField, lines }) {
   if (records.length < 2) return null;
   const isShort = records.length <= MAX_SHORT_RECORD_COUNT;
   const series = lines.map(({ label, field }, index) => ({

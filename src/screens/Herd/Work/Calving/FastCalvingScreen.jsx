@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { DateField } from '../../../../components/forms/fields';
 import FormScreen from '../../../../components/forms/FormScreen';
+import HeaderAction from '../../../../components/HeaderAction';
 import { useFastCalving } from '../../../../hooks/herd/useFastCalving';
 import { formatDate } from '../../../../utils/formatDates';
 import {
@@ -10,7 +11,6 @@ import {
   CalvingDetailFields,
 } from '../../Calvings/calvingFields';
 import HerdGate from '../../HerdGate';
-import HeaderAction from '../HeaderAction';
 import DamTagField from './DamTagField';
 import SavedCalving from './SavedCalving';
 

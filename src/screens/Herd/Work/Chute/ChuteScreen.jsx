@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../../../components/Button';
 import EmptyState from '../../../../components/EmptyState';
+import HeaderAction from '../../../../components/HeaderAction';
 import Screen from '../../../../components/Screen';
 import { getErrorMessage } from '../../../../domain/errors';
 import {
@@ -13,7 +14,6 @@ import { useToday } from '../../../../hooks/useClock';
 import { useServices } from '../../../../hooks/useServices';
 import { formatCount } from '../../../../utils/formatNumbers';
 import HerdGate from '../../HerdGate';
-import HeaderAction from '../HeaderAction';
 import ChuteDatePrompt from './ChuteDatePrompt';
 import ChuteEntry from './ChuteEntry';
 

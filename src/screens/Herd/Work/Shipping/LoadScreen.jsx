@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/Button';
 import EmptyState from '../../../../components/EmptyState';
 import ErrorNotice from '../../../../components/ErrorNotice';
+import HeaderAction from '../../../../components/HeaderAction';
 import Notice from '../../../../components/Notice';
 import Screen from '../../../../components/Screen';
 import ScreenFrame from '../../../../components/ScreenFrame';
@@ -22,7 +23,6 @@ import { formatDate } from '../../../../utils/formatDates';
 import { formatCount } from '../../../../utils/formatNumbers';
 import AnimalList from '../../AnimalList';
 import HeadCountCard from '../HeadCountCard';
-import HeaderAction from '../HeaderAction';
 import LoadAnimalRow from './LoadAnimalRow';
 
 function ShippedLoad({ load }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import HeaderAction from '../../../../components/HeaderAction';
 import { useLoadDraft } from '../../../../hooks/herd/useLoadDraft';
 import { useSteps } from '../../../../hooks/herd/useSteps';
 import HerdGate from '../../HerdGate';
 import AnimalPickerStep from '../AnimalPickerStep';
-import HeaderAction from '../HeaderAction';
 import LoadReviewStep from './LoadReviewStep';
 
 const STEP_LABELS = ['Animals', 'Check', 'Load sheet'];
