@@ -1,5 +1,5 @@
 process.env.TZ = 'America/Denver';
-// Keeps Node's fetch: Expo's replacement needs a native module.
+// As in .env. Here it keeps Node's fetch.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const ES_MODULE_PACKAGES = ['d3-', 'internmap', 'p-limit', 'yocto-queue'];

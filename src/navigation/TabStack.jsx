@@ -15,6 +15,8 @@ const SCREEN_OPTIONS = {
   headerBackButtonDisplayMode: 'minimal',
   // The iOS long-press menu would pop several screens past a form's discard prompt.
   headerBackButtonMenuEnabled: false,
+  // On iOS 26 a drag anywhere goes back by default, which conflicts with dragging across a chart.
+  fullScreenGestureEnabled: false,
 };
 
 function getHomeOptions(navigation) {

@@ -21,9 +21,10 @@ function convertAxiosError(error, url) {
 export function createHttpClient({ fetch, userAgent }) {
   const client = createAxios({
     adapter: 'fetch',
-    env: { fetch },
-    headers: { Accept: '*/*', 'User-Agent': userAgent },
-    withCredentials: false,
+    // axios drops `withCredentials` with React Native's Request, whose default is to send cookies.
+    env: { fetch: (request) => fetch(request, { credentials: 'omit' }) },
+    // Reports are overwritten at fixed URLs, so the phone's own HTTP cache must revalidate them.
+    headers: { Accept: '*/*', 'Cache-Control': 'max-age=0', 'User-Agent': userAgent },
   });
   const limitersByHost = new Map();
 

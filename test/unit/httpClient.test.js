@@ -10,6 +10,17 @@ test('sends the User-Agent', async () => {
   expect(await httpClient.getText(origin)).toBe('Rimrock/1.0.0 (contact@rimrock.example)');
 });
 
+test('makes the platform cache revalidate', async () => {
+  const origin = await startServer((request, response) => response.end(request.headers['cache-control']));
+  expect(await httpClient.getText(origin)).toBe('max-age=0');
+});
+
+test('omits cookies', async () => {
+  const fetchMock = jest.fn(async () => new Response(''));
+  await createHttpClient({ fetch: fetchMock, userAgent: 'Rimrock' }).getText('https://source.example');
+  expect(fetchMock).toHaveBeenCalledWith(expect.any(Request), { credentials: 'omit' });
+});
+
 test('returns binary content unchanged', async () => {
   const origin = await startServer((_request, response) => response.end(Buffer.from([0, 200, 255])));
   expect([...(await httpClient.getBytes(origin))]).toEqual([0, 200, 255]);

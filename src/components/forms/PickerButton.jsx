@@ -27,5 +27,6 @@ export default function PickerButton({ label, text, placeholder, icon, isInvalid
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, paddingVertical: spacing.sm },
+  // With flexGrow, Yoga would stretch a content-sized button over its whole row.
+  text: { marginRight: 'auto', paddingVertical: spacing.sm },
 });

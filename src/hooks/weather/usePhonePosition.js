@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../constants/durations';
 import { useServices } from '../useServices';
 
 const PERMISSION_QUERY_KEY = ['locationPermission'];
-// Android's "turn on location" dialog backgrounds the app. Without a minimum age, closing it would reopen it.
+// Saves the battery when the user moves between the weather screens.
 const POSITION_MAX_AGE_MS = MINUTE_MS;
 
 function getPositionStatus(permissionQuery, positionQuery) {

@@ -1,6 +1,9 @@
 import * as Location from 'expo-location';
 
 const POSITION_TIMEOUT_MS = 20_000;
+// High accuracy uses GPS, where lower ones need cell towers or Wi-Fi. Android's settings dialog is only for
+// network location, and declining it would fail the request.
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
 function toPermissionStatus({ granted, status }) {
   if (granted) return 'granted';
@@ -11,8 +14,7 @@ function toPermissionStatus({ granted, status }) {
 function requestPosition() {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    // High accuracy uses GPS. Lower accuracies need cell towers or Wi-Fi, which rangeland often lacks.
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+    Location.getCurrentPositionAsync(POSITION_OPTIONS)
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));
   });
