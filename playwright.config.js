@@ -1,5 +1,5 @@
 const { defineConfig } = require('@playwright/test');
-const { findChromium } = require('./scripts/findChromium');
+const { getChromiumOptions } = require('./scripts/chromiumOptions');
 
 const port = Number(process.env.PREVIEW_PORT ?? 8765);
 
@@ -16,13 +16,10 @@ module.exports = defineConfig({
     baseURL: `http://127.0.0.1:${port}`,
     timezoneId: 'America/Denver',
     actionTimeout: 15_000,
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
-    },
+    launchOptions: getChromiumOptions(),
   },
   webServer: {
-    command: `node scripts/servePreview.js ${port}`,
+    command: `node scripts/previewServer.js ${port}`,
     url: `http://127.0.0.1:${port}`,
   },
   projects: [

@@ -1,4 +1,4 @@
-// Checks the output of `expo export`: no development code in either bundle, and the Android size limit.
+// Checks the output of `expo export`: no development code, the right fetch, and the Android size limit.
 const { readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
 
@@ -10,6 +10,12 @@ function checkPlatform(platform, { bundle, assets }) {
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   if (developmentSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}`);
+  }
+
+  if (sources.some((source) => source.includes('/expo/src/winter/fetch/'))) {
+    throw new Error(
+      `The ${platform} bundle contains Expo's fetch: EXPO_PUBLIC_USE_RN_FETCH in .env was not applied`,
+    );
   }
 
   const filePaths = new Set([bundle, ...assets.map((asset) => asset.path)]);

@@ -12,4 +12,10 @@ function findChromium() {
   return executablePath;
 }
 
-module.exports = { findChromium };
+/** Playwright's launch options for the system's Chromium, without its background requests. */
+function getChromiumOptions(extraArguments = []) {
+  const args = ['--disable-background-networking', '--disable-component-update', '--disable-sync'];
+  return { executablePath: findChromium(), args: [...args, ...extraArguments] };
+}
+
+module.exports = { getChromiumOptions };
