@@ -33,7 +33,9 @@ export async function startDevServices(platform, seed) {
   return services;
 }
 
-export async function clearDevStorage({ storage }) {
+export async function clearDevStorage({ storage, files }) {
   storage.setFull(false);
   await storage.multiRemove(await storage.getAllKeys());
+  for (const fileName of await files.listDataFiles('snapshots'))
+    await files.deleteDataFile(`snapshots/${fileName}`);
 }
