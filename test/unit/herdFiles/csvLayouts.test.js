@@ -1,14 +1,7 @@
 import { parseCsvTable } from '../../../src/domain/herd/csv/csvTable';
-import { assignColumn, detectColumnMapping } from '../../../src/domain/herd/csv/importColumns';
 import { planCsv, previewCsv, startServices } from '../../support/herdFileActions';
 
 const listCells = (text) => parseCsvTable(text).rows.map(({ cells }) => cells);
-
-function describeMapping(headerLine) {
-  const headers = headerLine.split(',');
-  const entries = Object.entries(detectColumnMapping(headers)).filter(([, index]) => index !== null);
-  return Object.fromEntries(entries.map(([name, index]) => [name, headers[index]]));
-}
 
 describe('the table', () => {
   test.each([',', ';', '\t'])('may be delimited by %j under a title with commas', (delimiter) => {
@@ -71,25 +64,5 @@ describe('the file', () => {
 
   test('may start with a byte order mark', async () => {
     expect((await planCsv(['\uFEFFTag,Sex', '1,cow'])).animals).toHaveLength(1);
-  });
-});
-
-describe('the columns', () => {
-  test.each([
-    ['Ear Tag No.,Gender,D.O.B. (m/d/y)', { tag: 'Ear Tag No.', sex: 'Gender', birthDate: 'D.O.B. (m/d/y)' }],
-    ['Cow #,Calf #,Calving Date', { tag: 'Calf #', damTag: 'Cow #', birthDate: 'Calving Date' }],
-    ['Cow #,Calving Date,Born', { tag: 'Cow #', birthDate: 'Born' }],
-    ['Tag,B/H', { tag: 'Tag', sex: 'B/H' }],
-    ['Cow #,Calving Date', { tag: 'Cow #' }],
-    ['Tag,Calf Tag', { tag: 'Calf Tag', damTag: 'Tag' }],
-    ['Animal ID,Dam ID', { tag: 'Animal ID', damTag: 'Dam ID' }],
-    ['id,tag,dam_id', { tag: 'tag', recordId: 'id', damRecordId: 'dam_id' }],
-    ['id,ear_tag,dam_animal_id', { tag: 'ear_tag', recordId: 'id', damRecordId: 'dam_animal_id' }],
-  ])('%s are recognised', (headerLine, expected) => {
-    expect(describeMapping(headerLine)).toEqual(expected);
-  });
-
-  test('serve one field each after a correction', () => {
-    expect(assignColumn({ tag: 0, damTag: 1 }, 'tag', 1)).toEqual({ tag: 1, damTag: null });
   });
 });

@@ -1,3 +1,5 @@
+import { parseSex } from './importCodes';
+
 // Headers are compared in lower case without punctuation or spaces, and with "#" and "No." read as "number".
 const combineWords = (prefixes, suffixes) =>
   prefixes.flatMap((prefix) => suffixes.map((suffix) => prefix + suffix));
@@ -13,6 +15,7 @@ const TAG_WORDS = [
   'visualid',
 ];
 const COW_HEADERS = combineWords(['cow', 'cows'], [...TAG_WORDS, 'number', 'id', 'idnumber', '']);
+const CALF_HEADERS = combineWords(['calf', 'calfs'], [...TAG_WORDS, 'number', 'id', 'idnumber']);
 const DAM_ID_HEADERS = ['damanimalid', 'damid', 'motherid'];
 
 /** What an import can read from a column, with its usual headers, the most certain first. */
@@ -21,12 +24,14 @@ export const IMPORT_FIELDS = [
     name: 'tag',
     label: 'Tag',
     headers: [
-      ...combineWords(['calf', 'calfs'], [...TAG_WORDS, 'number', 'id', 'idnumber']),
       ...combineWords(['', 'animal', 'ranch', 'herd', 'management'], TAG_WORDS),
       ...['vid', 'calf', 'animalnumber', 'ranchid', 'animalid', 'animal'],
-      ...combineWords(['heifer', 'bull', 'steer'], [...TAG_WORDS, 'number', 'id']),
+      ...combineWords(['heifer', 'steer'], [...TAG_WORDS, 'number', 'id']),
       ...COW_HEADERS,
       ...['id', 'idnumber', 'number', 'tattoo'],
+      ...CALF_HEADERS,
+      // Beside any other tag, a bull is the sire.
+      ...combineWords(['bull'], [...TAG_WORDS, 'number', 'id']),
     ],
   },
   {
@@ -91,8 +96,26 @@ export function isKnownHeader(header) {
   return KNOWN_HEADERS.has(normalizeHeader(header));
 }
 
+function listSexes(rows, mapping) {
+  return rows.flatMap(({ cells }) =>
+    [mapping.sex, mapping.type].map((index) => parseSex(cells[index] ?? '')),
+  );
+}
+
+/**
+ * Whether the rows describe the cows of `mapping.tag`, and not the calves of `calfIndex`. A row with a calf
+ * says "Cow", or there is no bull calf and the date of birth stands between a plain "Tag" and the calf's.
+ */
+function isCowList(rows, { mapping, tagHeader, calfIndex }) {
+  const rowsWithCalf = rows.filter(({ cells }) => cells[calfIndex]);
+  const sexes = listSexes(rowsWithCalf, mapping);
+  const hasOwnBirthDate =
+    TAG_WORDS.includes(tagHeader) && mapping.tag < mapping.birthDate && mapping.birthDate < calfIndex;
+  return sexes.includes('cow') || (hasOwnBirthDate && !sexes.includes('bull'));
+}
+
 /** Returns the column index, or null, for each name in IMPORT_FIELDS. A column serves one field at most. */
-export function detectColumnMapping(headers) {
+export function detectColumnMapping({ headers, rows }) {
   const normalizedHeaders = headers.map(normalizeHeader);
   const mapping = {};
 
@@ -103,6 +126,14 @@ export function detectColumnMapping(headers) {
   }
 
   for (const field of IMPORT_FIELDS) mapping[field.name] = findUnusedColumn(field.headers);
+  const calfIndex = findUnusedColumn(CALF_HEADERS);
+  if (
+    calfIndex !== null &&
+    !isCowList(rows, { mapping, tagHeader: normalizedHeaders[mapping.tag], calfIndex })
+  ) {
+    mapping.tag = calfIndex;
+    for (const field of IMPORT_FIELDS) mapping[field.name] ??= findUnusedColumn(field.headers);
+  }
   if (normalizedHeaders[mapping.tag]?.startsWith('calf')) {
     mapping.birthDate ??= findUnusedColumn(CALVING_DATE_HEADERS);
     mapping.damTag ??= findUnusedColumn(TAG_WORDS);

@@ -20,7 +20,7 @@ export async function readSpreadsheet(reader) {
   const text = strFromU8(await reader.readBytes(0, reader.size));
   if (UNREADABLE_TEXT_PATTERN.test(text)) throw new UserFacingError(UNREADABLE_TEXT_MESSAGE);
   const table = parseCsvTable(text);
-  return { table, mapping: detectColumnMapping(table.headers) };
+  return { table, mapping: detectColumnMapping(table) };
 }
 
 /** Resolves to the rows that `planImport` takes. `options` are those of `createRowReader`. */

@@ -1,0 +1,52 @@
+import { assignColumn, detectColumnMapping } from '../../../src/domain/herd/csv/importColumns';
+
+function describeMapping(headerLine, ...lines) {
+  const headers = headerLine.split(',');
+  const rows = lines.map((line) => ({ cells: line.split(',') }));
+  const entries = Object.entries(detectColumnMapping({ headers, rows })).filter(
+    ([, index]) => index !== null,
+  );
+  return Object.fromEntries(entries.map(([name, index]) => [name, headers[index]]));
+}
+
+describe('the columns', () => {
+  test.each([
+    ['Ear Tag No.,Gender,D.O.B. (m/d/y)', { tag: 'Ear Tag No.', sex: 'Gender', birthDate: 'D.O.B. (m/d/y)' }],
+    ['Cow #,Calf #,Calving Date', { tag: 'Calf #', damTag: 'Cow #', birthDate: 'Calving Date' }],
+    ['Cow #,Calving Date,Born', { tag: 'Cow #', birthDate: 'Born' }],
+    ['Tag,B/H', { tag: 'Tag', sex: 'B/H' }],
+    ['Cow #,Calving Date', { tag: 'Cow #' }],
+    ['Tag,Calf Tag', { tag: 'Calf Tag', damTag: 'Tag' }],
+    ['Animal ID,Dam ID', { tag: 'Animal ID', damTag: 'Dam ID' }],
+    ['id,tag,dam_id', { tag: 'tag', recordId: 'id', damRecordId: 'dam_id' }],
+    ['id,ear_tag,dam_animal_id', { tag: 'ear_tag', recordId: 'id', damRecordId: 'dam_animal_id' }],
+  ])('%s are recognised', (headerLine, expected) => {
+    expect(describeMapping(headerLine)).toEqual(expected);
+  });
+
+  test('serve one field each after a correction', () => {
+    expect(assignColumn({ tag: 0, damTag: 1 }, 'tag', 1)).toEqual({ tag: 1, damTag: null });
+  });
+});
+
+describe('the tag column', () => {
+  test.each([
+    ['Cow #,Sex,DOB,Bull #', 'Cow #'],
+    ['ID,Sex,DOB,Bull ID,Dam ID', 'ID'],
+    ['Bull #,DOB', 'Bull #'],
+  ])('of %s is the bull’s only when there is no other', (headerLine, tag) => {
+    expect(describeMapping(headerLine).tag).toBe(tag);
+  });
+
+  test.each([
+    ['Tag,Sex,DOB,Breed,Calf Tag', '412,Cow,3/1/18,Angus,601', 'Tag'],
+    ['Cow #,Calf #,Sex,Type', '412,601,Heifer,Cow', 'Cow #'],
+    ['Tag,DOB,Calf Tag', '412,3/1/18,601', 'Tag'],
+  ])('of the cow list %s is the cow’s', (headerLine, line, tag) => {
+    expect(describeMapping(headerLine, line).tag).toBe(tag);
+  });
+
+  test('of a calving book that lists a dry cow is the calf’s', () => {
+    expect(describeMapping('Tag,DOB,Sex,Calf Tag', '412,3/1/26,B,601', '413,,dry cow,').tag).toBe('Calf Tag');
+  });
+});
