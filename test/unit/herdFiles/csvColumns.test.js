@@ -50,3 +50,28 @@ describe('the tag column', () => {
     expect(describeMapping('Tag,DOB,Sex,Calf Tag', '412,3/1/26,B,601', '413,,dry cow,').tag).toBe('Calf Tag');
   });
 });
+
+describe('a calf’s columns', () => {
+  test.each([
+    ['Cow,Calving Date,Calf Sex,Birth Wt', { tag: 'Cow' }],
+    ['Tag,Birth Date,Breed,Calf Sex,Calving Date', { tag: 'Tag', birthDate: 'Birth Date', breed: 'Breed' }],
+    ['Tag,Calf DOB,Calf Breed,DOB', { tag: 'Tag', birthDate: 'DOB' }],
+  ])('in %s do not describe the cow', (headerLine, expected) => {
+    expect(describeMapping(headerLine)).toEqual(expected);
+  });
+
+  test('include a plain sex and date of birth that give a “Cow” a bull’s sex', () => {
+    expect(describeMapping('Cow,DOB,Sex', '412,3/1/26,B', '413,3/2/26,H')).toEqual({ tag: 'Cow' });
+  });
+
+  test('outrank the cow’s in a calving book', () => {
+    expect(describeMapping('Cow #,DOB,Breed,Calf #,Calf Breed,Calving Date')).toMatchObject({
+      birthDate: 'Calving Date',
+      breed: 'Calf Breed',
+    });
+  });
+
+  test('describe a plain tag that has a dam and no sex or date of birth of its own', () => {
+    expect(describeMapping('Tag,Dam,Calf Sex')).toMatchObject({ sex: 'Calf Sex' });
+  });
+});

@@ -16,6 +16,8 @@ const TAG_WORDS = [
 ];
 const COW_HEADERS = combineWords(['cow', 'cows'], [...TAG_WORDS, 'number', 'id', 'idnumber', '']);
 const CALF_HEADERS = combineWords(['calf', 'calfs'], [...TAG_WORDS, 'number', 'id', 'idnumber']);
+const SEX_WORDS = ['sex', 'gender', 'sexcode', 'bh', 'bhs', 'mf'];
+const BIRTH_DATE_WORDS = ['dateofbirth', 'dob', 'birthdate', 'birthday', 'bdate', 'bday'];
 const DAM_ID_HEADERS = ['damanimalid', 'damid', 'motherid'];
 
 /** What an import can read from a column, with its usual headers, the most certain first. */
@@ -34,30 +36,16 @@ export const IMPORT_FIELDS = [
       ...combineWords(['bull'], [...TAG_WORDS, 'number', 'id']),
     ],
   },
-  {
-    name: 'sex',
-    label: 'Sex',
-    headers: combineWords(
-      ['', 'calf', 'animal'],
-      ['sex', 'gender', 'sexcode', 'sexofcalf', 'bh', 'bhs', 'mf'],
-    ),
-  },
+  { name: 'sex', label: 'Sex', headers: combineWords(['', 'animal'], SEX_WORDS) },
   {
     name: 'birthDate',
     label: 'Date of birth',
     headers: [
-      ...combineWords(
-        ['calf', '', 'animal'],
-        ['dateofbirth', 'dob', 'birthdate', 'birthday', 'bdate', 'bday'],
-      ),
+      ...combineWords(['', 'animal'], BIRTH_DATE_WORDS),
       ...['born', 'dateborn', 'borndate', 'bornon', 'birth', 'bd', 'birthdt', 'birthyear', 'yearborn'],
     ],
   },
-  {
-    name: 'breed',
-    label: 'Breed',
-    headers: ['calfbreed', 'breed', 'breeds', 'breedname', 'primarybreed', 'breed1'],
-  },
+  { name: 'breed', label: 'Breed', headers: ['breed', 'breeds', 'breedname', 'primarybreed', 'breed1'] },
   {
     name: 'damTag',
     label: 'Dam’s tag',
@@ -80,9 +68,17 @@ export const IMPORT_FIELDS = [
   { name: 'damRecordId', label: 'Dam’s record ID', headers: ['damrecordid'] },
 ];
 
-// In a calving book this is the calf's birth. In a list of cows it is not the cow's.
-const CALVING_DATE_HEADERS = ['calvingdate', 'datecalved', 'calved', 'date'];
-const KNOWN_HEADERS = new Set([...IMPORT_FIELDS.flatMap((field) => field.headers), ...DAM_ID_HEADERS]);
+// These describe the row's animal only when its tag is a calf's. In a cow list they describe her calf.
+const CALF_HEADERS_BY_FIELD = {
+  sex: [...combineWords(['calf'], SEX_WORDS), 'sexofcalf'],
+  birthDate: [...combineWords(['calf'], BIRTH_DATE_WORDS), 'calvingdate', 'datecalved'],
+  breed: ['calfbreed'],
+};
+const KNOWN_HEADERS = new Set([
+  ...IMPORT_FIELDS.flatMap((field) => field.headers),
+  ...Object.values(CALF_HEADERS_BY_FIELD).flat(),
+  ...DAM_ID_HEADERS,
+]);
 
 function normalizeHeader(header) {
   return header
@@ -134,8 +130,23 @@ export function detectColumnMapping({ headers, rows }) {
     mapping.tag = calfIndex;
     for (const field of IMPORT_FIELDS) mapping[field.name] ??= findUnusedColumn(field.headers);
   }
-  if (normalizedHeaders[mapping.tag]?.startsWith('calf')) {
-    mapping.birthDate ??= findUnusedColumn(CALVING_DATE_HEADERS);
+
+  const tagHeader = normalizedHeaders[mapping.tag];
+  const hasOnlyCalfDetails =
+    mapping.damTag !== null &&
+    mapping.sex === null &&
+    mapping.birthDate === null &&
+    findUnusedColumn(CALF_HEADERS_BY_FIELD.sex) !== null;
+  if (COW_HEADERS.includes(tagHeader)) {
+    // A calving book without calf tags: a "Sex" of bulls and no cows is that of the calves.
+    const sexes = listSexes(rows, mapping);
+    if (sexes.includes('bull') && !sexes.includes('cow'))
+      Object.assign(mapping, { sex: null, birthDate: null });
+  } else if (tagHeader?.startsWith('calf') || hasOnlyCalfDetails) {
+    for (const [name, calfHeaders] of Object.entries(CALF_HEADERS_BY_FIELD)) {
+      mapping[name] = findUnusedColumn(calfHeaders) ?? mapping[name];
+    }
+    mapping.birthDate ??= findUnusedColumn(['calved', 'date']);
     mapping.damTag ??= findUnusedColumn(TAG_WORDS);
   }
   // A "Dam ID" names a record where the file has record ids, and otherwise a tag.
