@@ -70,3 +70,11 @@ export async function planCsv(lines, { animals = [], answers } = {}) {
   await saveAnimals(services, animals);
   return (await previewCsv(services, lines.join('\n'), answers)).plan;
 }
+
+export async function readCsvAnimal(headerLine, line, answers) {
+  return (await planCsv([headerLine, line], { answers })).animals[0];
+}
+
+export async function readCsvReason(headerLine, line) {
+  return (await planCsv([headerLine, line])).rejectedRows[0]?.reason;
+}

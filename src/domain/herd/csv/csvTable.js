@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { unescapeCell } from '../../../utils/csv';
 import { formatNumber } from '../../../utils/formatNumbers';
 import { UserFacingError } from '../../errors';
+import { parseStatus } from './importCodes';
 import { isKnownHeader } from './importColumns';
 
 const MAX_ROW_COUNT = 20_000;
@@ -33,9 +34,9 @@ function parseRows(text, delimiter, maxRowCount) {
   return rows;
 }
 
-/** "Cow" or "Calf" alone is no evidence of a header row, because it is a value in most files. */
+/** A status, or "Cow" or "Calf" alone, is no evidence of a header row, because it is a value in most files. */
 function countKnownHeaders({ cells }) {
-  const headers = [...new Set(cells.filter(isKnownHeader))];
+  const headers = [...new Set(cells.filter((cell) => isKnownHeader(cell) && !parseStatus(cell)))];
   return headers.length === 1 && /^(?:cows?|calf)$/i.test(headers[0]) ? 0 : headers.length;
 }
 

@@ -36,6 +36,8 @@ const STATUS_BY_SPELLING = indexSpellings({
 });
 
 const BLANK_PATTERN = /^(?:[-–—?]*|n\/a|#n\/a|na|none|null|unk\.?|unknown)$/i;
+const YES_PATTERN = /^(?:y|yes|x|true|1)$/i;
+const NO_PATTERN = /^(?:n|no|false|0)$/i;
 
 /** Whether `text` is empty, or is what people write for a value that they do not know. */
 export function isBlankValue(text) {
@@ -62,4 +64,14 @@ export function parseGender(text) {
 /** Returns 'active', 'sold', 'dead', 'reference' or null. */
 export function parseStatus(text) {
   return STATUS_BY_SPELLING.get(text.toLowerCase()) ?? null;
+}
+
+/** Whether `text` marks a row as having `status`, in the column of that name: "Yes", "X" or the status itself. */
+export function isStatusMark(text, status) {
+  return YES_PATTERN.test(text) || parseStatus(text) === status;
+}
+
+/** Whether the `text` of a sale, death or disposal column says that the event happened. */
+export function isEventRecorded(text) {
+  return !isBlankValue(text) && !NO_PATTERN.test(text);
 }

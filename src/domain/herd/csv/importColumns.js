@@ -3,6 +3,10 @@ import { parseSex } from './importCodes';
 // Headers are compared in lower case without punctuation or spaces, and with "#" and "No." read as "number".
 const combineWords = (prefixes, suffixes) =>
   prefixes.flatMap((prefix) => suffixes.map((suffix) => prefix + suffix));
+const listDateHeaders = (words) => [
+  ...combineWords(words, ['date', 'on']),
+  ...combineWords(['date', 'dateof'], words),
+];
 
 const TAG_WORDS = [
   'tag',
@@ -54,16 +58,42 @@ export const IMPORT_FIELDS = [
       ...COW_HEADERS,
     ],
   },
-  { name: 'status', label: 'Status', headers: ['status', 'animalstatus', 'herdstatus', 'currentstatus'] },
+  {
+    name: 'status',
+    label: 'Status',
+    headers: [
+      'status',
+      'animalstatus',
+      'herdstatus',
+      'currentstatus',
+      'disposition',
+      'disposalcode',
+      'disposalreason',
+    ],
+  },
   {
     name: 'notes',
     label: 'Notes',
     headers: ['notes', 'note', 'comments', 'comment', 'remarks', 'remark', 'memo', 'description'],
   },
   { name: 'type', label: 'Animal type', headers: ['animaltype', 'type', 'class', 'category', 'kind'] },
-  { name: 'statusDate', label: 'Status date', headers: ['statusdate', 'disposaldate'] },
-  { name: 'saleDate', label: 'Date sold', headers: ['saledate', 'datesold', 'solddate', 'dateofsale'] },
-  { name: 'deathDate', label: 'Date died', headers: ['deathdate', 'datedied', 'dateofdeath'] },
+  { name: 'activeFlag', label: 'Active (yes or no)', headers: ['active', 'isactive', 'inherd'] },
+  { name: 'statusDate', label: 'Status date', headers: ['statusdate'] },
+  {
+    name: 'saleDate',
+    label: 'Date sold',
+    headers: [...listDateHeaders(['sale', 'sold', 'shipped']), 'sold', 'shipped'],
+  },
+  {
+    name: 'deathDate',
+    label: 'Date died',
+    headers: [...listDateHeaders(['death', 'died']), 'died', 'dead', 'dod'],
+  },
+  {
+    name: 'disposalDate',
+    label: 'Date left the herd',
+    headers: listDateHeaders(['disposal', 'disposed', 'cull', 'culled', 'removal', 'removed', 'exit']),
+  },
   { name: 'recordId', label: 'Record ID', headers: ['recordid', 'id', 'animalid'] },
   { name: 'damRecordId', label: 'Dam’s record ID', headers: ['damrecordid'] },
 ];

@@ -13,6 +13,12 @@ export const DATE_ORDER_QUESTION = {
   options: toOptions({ monthFirst: 'March 4', dayFirst: 'April 3' }),
 };
 
+export const DEPARTURE_QUESTION = {
+  key: 'departure',
+  text: 'What happened to the animals that left the herd?',
+  options: toOptions({ sold: STATUS_LABELS.sold, dead: STATUS_LABELS.dead }),
+};
+
 /** `gender` is 'male', 'female', or null when `code` could mean any sex. */
 export function createSexQuestion(code, gender) {
   const sexes = SEXES_BY_GENDER[gender] ?? Object.keys(SEX_LABELS);

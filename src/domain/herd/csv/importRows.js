@@ -1,17 +1,25 @@
 import { countDaysBetween } from '../../../utils/dates';
 import { createAnimalSchema, createEventDateSchema } from '../schemas';
 import { shortenText } from './csvTable';
-import { isBlankValue, parseGender, parseSex, parseStatus } from './importCodes';
+import {
+  isBlankValue,
+  isEventRecorded,
+  isStatusMark,
+  parseGender,
+  parseSex,
+  parseStatus,
+} from './importCodes';
 import { detectDateOrder, parseSpreadsheetDate } from './importDates';
 import {
   createSexQuestion,
   createStatusQuestion,
   DATE_ORDER_QUESTION,
+  DEPARTURE_QUESTION,
   SEX_BY_AGE,
   SEXES_BY_GENDER,
 } from './importQuestions';
 
-const DATE_FIELDS = ['birthDate', 'statusDate', 'saleDate', 'deathDate'];
+const DATE_FIELDS = ['birthDate', 'statusDate', 'saleDate', 'deathDate', 'disposalDate'];
 const COW_AGE_DAYS = 730;
 const YEAR_PATTERN = /^(?:19|20)\d{2}$/;
 const SEX_CODE_PATTERN = /^(?:\d*|[a-z]{1,2})$/i;
@@ -78,24 +86,31 @@ function readSex(cells, birthDate, context) {
   return birthDate && countDaysBetween(birthDate, context.today) < COW_AGE_DAYS ? 'heifer' : 'cow';
 }
 
+/** A sale or a death outranks a status such as "Open", which is often left as it was. */
 function readStatus(cells, context) {
-  if (isBlankValue(cells.status)) {
-    if (!isBlankValue(cells.deathDate)) return 'dead';
-    return isBlankValue(cells.saleDate) ? 'active' : 'sold';
-  }
-  const code = shortenText(cells.status);
-  const status =
-    parseStatus(code) ??
-    getAnswer(context, createStatusQuestion(code), `“${code}” is not active, sold or dead`);
-  if (status === 'reference') throw new RowError('A pedigree entry (Reference), not an animal of your herd');
-  return status;
+  const code = isBlankValue(cells.status) ? '' : shortenText(cells.status);
+  const statedStatus = code ? parseStatus(code) : 'active';
+  if (statedStatus === 'reference')
+    throw new RowError('A pedigree entry (Reference), not an animal of your herd');
+  if (statedStatus === 'sold' || statedStatus === 'dead') return statedStatus;
+  if (isEventRecorded(cells.deathDate)) return 'dead';
+  if (isEventRecorded(cells.saleDate)) return 'sold';
+  if (!statedStatus)
+    return getAnswer(context, createStatusQuestion(code), `“${code}” is not active, sold or dead`);
+
+  const isInactive = !isBlankValue(cells.activeFlag) && !isStatusMark(cells.activeFlag, 'active');
+  if (!isInactive && !isEventRecorded(cells.disposalDate)) return 'active';
+  return getAnswer(context, DEPARTURE_QUESTION, 'Left the herd, but not marked sold or dead');
 }
 
 function readStatusDate(cells, { status, birthDate }, context) {
   if (status === 'active') return null;
-  const text = cells.statusDate || (status === 'sold' ? cells.saleDate : cells.deathDate);
-  const date = readDate(text, context.eventDateSchema, context);
-  if (date && birthDate && date < birthDate) throw new RowError(`Marked ${status} before it was born`);
+  const fieldName = [status === 'sold' ? 'saleDate' : 'deathDate', 'disposalDate', 'statusDate'].find(
+    (name) => isEventRecorded(cells[name]) && !isStatusMark(cells[name], status),
+  );
+  if (!fieldName) return null;
+  const date = readDate(cells[fieldName], context.eventDateSchema, context);
+  if (birthDate && date < birthDate) throw new RowError(`Marked ${status} before it was born`);
   return date;
 }
 
