@@ -41,6 +41,7 @@ describe('the tag column', () => {
   test.each([
     ['Tag,Sex,DOB,Breed,Calf Tag', '412,Cow,3/1/18,Angus,601', 'Tag'],
     ['Cow #,Calf #,Sex,Type', '412,601,Heifer,Cow', 'Cow #'],
+    ['Cow,Sex,Calf', '412,Cow,601', 'Cow'],
     ['Tag,DOB,Calf Tag', '412,3/1/18,601', 'Tag'],
   ])('of the cow list %s is the cow’s', (headerLine, line, tag) => {
     expect(describeMapping(headerLine, line).tag).toBe(tag);

@@ -18,6 +18,7 @@ const TAG_WORDS = [
   'visualtag',
   'visualid',
 ];
+const PLAIN_TAG_HEADERS = [...combineWords(['', 'animal', 'ranch', 'herd', 'management'], TAG_WORDS), 'vid'];
 const COW_HEADERS = combineWords(['cow', 'cows'], [...TAG_WORDS, 'number', 'id', 'idnumber', '']);
 const CALF_HEADERS = combineWords(['calf', 'calfs'], [...TAG_WORDS, 'number', 'id', 'idnumber']);
 const SEX_WORDS = ['sex', 'gender', 'sexcode', 'bh', 'bhs', 'mf'];
@@ -30,12 +31,13 @@ export const IMPORT_FIELDS = [
     name: 'tag',
     label: 'Tag',
     headers: [
-      ...combineWords(['', 'animal', 'ranch', 'herd', 'management'], TAG_WORDS),
-      ...['vid', 'calf', 'animalnumber', 'ranchid', 'animalid', 'animal'],
+      ...PLAIN_TAG_HEADERS,
+      ...['animalnumber', 'ranchid', 'animalid', 'animal'],
       ...combineWords(['heifer', 'steer'], [...TAG_WORDS, 'number', 'id']),
       ...COW_HEADERS,
       ...['id', 'idnumber', 'number', 'tattoo'],
       ...CALF_HEADERS,
+      'calf',
       // Beside any other tag, a bull is the sire.
       ...combineWords(['bull'], [...TAG_WORDS, 'number', 'id']),
     ],
@@ -132,11 +134,10 @@ function listSexes(rows, mapping) {
  * Whether the rows describe the cows of `mapping.tag`, and not the calves of `calfIndex`. A row with a calf
  * says "Cow", or there is no bull calf and the date of birth stands between a plain "Tag" and the calf's.
  */
-function isCowList(rows, { mapping, tagHeader, calfIndex }) {
+function isCowList(rows, { mapping, isPlainTag, calfIndex }) {
   const rowsWithCalf = rows.filter(({ cells }) => cells[calfIndex]);
   const sexes = listSexes(rowsWithCalf, mapping);
-  const hasOwnBirthDate =
-    TAG_WORDS.includes(tagHeader) && mapping.tag < mapping.birthDate && mapping.birthDate < calfIndex;
+  const hasOwnBirthDate = isPlainTag && mapping.tag < mapping.birthDate && mapping.birthDate < calfIndex;
   return sexes.includes('cow') || (hasOwnBirthDate && !sexes.includes('bull'));
 }
 
@@ -152,11 +153,10 @@ export function detectColumnMapping({ headers, rows }) {
   }
 
   for (const field of IMPORT_FIELDS) mapping[field.name] = findUnusedColumn(field.headers);
-  const calfIndex = findUnusedColumn(CALF_HEADERS);
-  if (
-    calfIndex !== null &&
-    !isCowList(rows, { mapping, tagHeader: normalizedHeaders[mapping.tag], calfIndex })
-  ) {
+  // Beside a plain "Tag", a bare "Calf" is as often a yes or no as a tag.
+  const isPlainTag = PLAIN_TAG_HEADERS.includes(normalizedHeaders[mapping.tag]);
+  const calfIndex = findUnusedColumn(isPlainTag ? CALF_HEADERS : [...CALF_HEADERS, 'calf']);
+  if (calfIndex !== null && !isCowList(rows, { mapping, isPlainTag, calfIndex })) {
     mapping.tag = calfIndex;
     for (const field of IMPORT_FIELDS) mapping[field.name] ??= findUnusedColumn(field.headers);
   }
