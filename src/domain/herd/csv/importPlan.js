@@ -3,37 +3,45 @@ import { isActive } from '../records';
 import { createAnimalSchema } from '../schemas';
 import { DUPLICATE_TAG_MESSAGE, getTagKey, indexActiveTags } from '../tags';
 import { findDams } from './damLinks';
+import { getIdentityKey, matchRows } from './importMatches';
+import { REUSED_TAG_QUESTION } from './importQuestions';
 
-function getIdentityKey({ tag, birthDate }) {
-  return `${birthDate}/${getTagKey(tag)}`;
+/** Without a birth date, the animals that have had one tag differ by sex, sale or death, or record id. */
+function getRowKey({ fields, birthYear, recordId }) {
+  const details = fields.birthDate ? [] : [birthYear, fields.sex, fields.status, fields.statusDate];
+  return [getIdentityKey(fields), recordId, ...details].join('/');
 }
 
 /** Sorts the results of `readRow` into new animals, animals that `herd` already has, and rejections. */
 function classifyRows(herd, rows, createId) {
-  const herdAnimals = new Map([...herd.values()].map((animal) => [getIdentityKey(animal), animal]));
+  const matches = matchRows(herd, rows);
   const herdTags = indexActiveTags(herd);
   const rowNumbersByIdentity = new Map();
   const rowNumbersByActiveTag = new Map();
   const classified = { newRows: [], existingRows: [], rejectedRows: [] };
-
-  // Two sold cows can share a tag and an unknown birth date. Their record ids tell them apart.
-  const getRowKey = (row) => `${getIdentityKey(row.fields)}/${row.recordId}`;
 
   function findConflict(row) {
     const tagKey = getTagKey(row.fields.tag);
     const repeatedRowNumber = rowNumbersByIdentity.get(getRowKey(row));
     if (repeatedRowNumber) return `The same animal as row ${repeatedRowNumber}`;
     if (!isActive(row.fields)) return null;
-    if (herdTags.has(tagKey)) return `${DUPLICATE_TAG_MESSAGE} in your herd, with another date of birth`;
+    if (herdTags.has(tagKey))
+      return `${DUPLICATE_TAG_MESSAGE} in your herd, with another sex or date of birth`;
     const ownerRowNumber = rowNumbersByActiveTag.get(tagKey);
     return ownerRowNumber ? `${DUPLICATE_TAG_MESSAGE} in row ${ownerRowNumber}` : null;
   }
 
-  for (const row of rows) {
-    const herdAnimal = row.fields && herdAnimals.get(getIdentityKey(row.fields));
-    const reason = herdAnimal ? null : (row.reason ?? findConflict(row));
-    if (herdAnimal) {
-      classified.existingRows.push({ ...row, animal: herdAnimal });
+  for (const [index, row] of rows.entries()) {
+    const match = matches[index];
+    const reason = row.reason ?? findConflict(row);
+    if (match && (match.isCertain || row.reusedTagAnswer === 'same')) {
+      classified.existingRows.push({ ...row, animal: match.animal });
+    } else if (match && !row.reusedTagAnswer) {
+      classified.rejectedRows.push({
+        ...row,
+        reason: `May be the ${match.animal.status} ${match.animal.sex} with this tag in your records`,
+        question: REUSED_TAG_QUESTION,
+      });
     } else if (reason) {
       classified.rejectedRows.push({ ...row, reason });
     } else {

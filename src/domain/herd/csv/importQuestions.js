@@ -19,6 +19,12 @@ export const DEPARTURE_QUESTION = {
   options: toOptions({ sold: STATUS_LABELS.sold, dead: STATUS_LABELS.dead }),
 };
 
+export const REUSED_TAG_QUESTION = {
+  key: 'reusedTag',
+  text: 'Some tags are in your records with another status or sale date. Are they the same animals?',
+  options: toOptions({ same: 'Same animals', other: 'Other animals' }),
+};
+
 /** `gender` is 'male', 'female', or null when `code` could mean any sex. */
 export function createSexQuestion(code, gender) {
   const sexes = SEXES_BY_GENDER[gender] ?? Object.keys(SEX_LABELS);

@@ -15,6 +15,7 @@ import {
   createStatusQuestion,
   DATE_ORDER_QUESTION,
   DEPARTURE_QUESTION,
+  REUSED_TAG_QUESTION,
   SEX_BY_AGE,
   SEXES_BY_GENDER,
 } from './importQuestions';
@@ -135,12 +136,13 @@ function readAnimalFields(cells, context) {
     birthYear,
     damTag: isBlankValue(cells.damTag) ? '' : cells.damTag,
     damRecordId: cells.damRecordId,
+    reusedTagAnswer: context.answers[REUSED_TAG_QUESTION.key],
   };
 }
 
 /**
  * Returns a function that reads one row of `table`. Its result has `rowNumber`, `tag` and `recordId`, with
- * either `{ fields, birthYear, damTag, damRecordId }` or, for a rejected row, `{ reason, question }`.
+ * either the result of `readAnimalFields` or, for a rejected row, `{ reason, question }`.
  */
 export function createRowReader(table, { mapping, answers, today }) {
   const getCell = (row, fieldName) => row.cells[mapping[fieldName]] ?? '';
