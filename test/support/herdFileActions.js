@@ -59,7 +59,7 @@ export async function previewCsv({ herdFiles, herdStore, files }, content, answe
 }
 
 export async function importCsv(services, content) {
-  const addedCount = await services.herdFiles.importAnimals((await previewCsv(services, content)).rows);
+  const { addedCount } = await services.herdFiles.importAnimals((await previewCsv(services, content)).rows);
   await waitForMaintenance(services);
   return addedCount;
 }

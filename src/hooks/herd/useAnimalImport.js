@@ -6,13 +6,13 @@ import { useFileTask } from './useFileTask';
 
 /**
  * The steps of an import into `herd`. Once a file is read, `preview` is `{ fileNumber, fileName, table, mapping,
- * answers, questions, rows, plan }`. `addedCount` is a number once its animals are saved.
+ * answers, questions, rows, plan }`. `result` is `{ addedCount, linkedCount }` once it is saved.
  */
 export function useAnimalImport(herd) {
   const { herdFiles, haptics } = useServices();
   const task = useFileTask();
   const [preview, setPreview] = useState(null);
-  const [addedCount, setAddedCount] = useState(null);
+  const [result, setResult] = useState(null);
 
   /** `getInput` resolves to the file and the choices that the next preview is made from, or to null. */
   function updatePreview(getInput) {
@@ -26,7 +26,7 @@ export function useAnimalImport(herd) {
         plan,
         questions: mergeQuestions(input.questions, plan.questions, input.answers),
       });
-      setAddedCount(null);
+      setResult(null);
     });
   }
 
@@ -49,10 +49,10 @@ export function useAnimalImport(herd) {
 
   function importAnimals() {
     return task.runTask('Adding the animals', async (onProgress) => {
-      setAddedCount(await herdFiles.importAnimals(preview.rows, onProgress));
+      setResult(await herdFiles.importAnimals(preview.rows, onProgress));
       haptics.playSuccess();
     });
   }
 
-  return { task, preview, addedCount, pickFile, setColumn, answerQuestion, importAnimals };
+  return { task, preview, result, pickFile, setColumn, answerQuestion, importAnimals };
 }

@@ -63,6 +63,16 @@ describe('an import', () => {
     expect(screen.queryByRole('button', { name: /^Add / })).toBeNull();
   });
 
+  test('links an animal that is already in the herd to its dam', async () => {
+    await chooseCsv(
+      ['Tag,Sex,Dam', 'A12,cow,412'],
+      [buildAnimal({ tag: 'A12' }), buildAnimal({ tag: '412' })],
+    );
+    await screen.findByText('A12 to dam 412');
+    await pressButton('Link 1 animal');
+    expect(await screen.findByText('Linked 1 animal')).toBeOnTheScreen();
+  });
+
   test('keeps its preview when the save fails', async () => {
     const { platform } = await chooseCsv(['Tag,Sex', '1,cow']);
     platform.storage.failWritesAfter(0);

@@ -59,3 +59,34 @@ describe('a reused tag without a birth date', () => {
     });
   });
 });
+
+describe('an animal in the herd', () => {
+  const CALF_LINES = ['Tag,Sex,DOB,Dam', '601,bull,3/1/26,412'];
+  const calf = buildAnimal({ tag: '601', sex: 'bull', birthDate: '2026-03-01' });
+  const cow = buildAnimal({ tag: '412' });
+
+  test('gets the dam that was imported after it', async () => {
+    const services = await startServices();
+    for (const text of [CALF_LINES.join('\n'), 'Tag,Sex\n412,cow', CALF_LINES.join('\n')]) {
+      await importCsv(services, text);
+    }
+    const animals = [...services.herdStore.getSnapshot().herd.values()];
+    const findAnimal = (tag) => animals.find((animal) => animal.tag === tag);
+    expect(findAnimal('601').damId).toBe(findAnimal('412').id);
+  });
+
+  test('keeps the dam that it has', async () => {
+    const animals = [{ ...calf, damId: 'id-9' }, buildAnimal({ tag: '9' }), cow];
+    expect((await planCsv(CALF_LINES, { animals })).damLinks).toEqual([]);
+  });
+
+  test('never gets its own descendant as dam', async () => {
+    const animals = [cow, buildAnimal({ tag: '9', damId: cow.id })];
+    expect((await planCsv(['Tag,Sex,Dam', '412,cow,9'], { animals })).damLinks).toEqual([]);
+  });
+
+  test('gets no dam when two rows match it', async () => {
+    const plan = await planCsv([...CALF_LINES, '601,bull,3/1/26,'], { animals: [calf, cow] });
+    expect(plan.damLinks).toEqual([]);
+  });
+});

@@ -11,18 +11,19 @@ function chooseDam(candidates, calf) {
 }
 
 /**
- * Returns a Map from the id of each of the `newRows`' animals to its dam, which is in `herd` or is new itself.
+ * Returns a Map from the id of the animal of each of the `rows` to its dam. Either is in `herd` or is new.
  * `animalsByRecordId` resolves the file's own identifiers, which are exact where tags are not.
  */
-export function findDams(herd, newRows, animalsByRecordId) {
-  const animals = [...herd.values(), ...newRows.map((row) => row.animal)];
+export function findDams(herd, rows, animalsByRecordId) {
+  const animals = new Set([...herd.values(), ...rows.map((row) => row.animal)]);
   const animalsByTagKey = group(animals, ({ tag }) => getTagKey(tag));
   const damsByCalfId = new Map();
+  const getDam = ({ id, damId }) => damsByCalfId.get(id) ?? herd.get(damId);
 
   function canBeDam(dam, calf) {
-    let ancestor = dam;
-    while (ancestor && ancestor !== calf) ancestor = damsByCalfId.get(ancestor.id);
-    return !ancestor && getDamProblem(dam, calf) === null;
+    const lineage = new Set();
+    for (let animal = dam; animal && !lineage.has(animal); animal = getDam(animal)) lineage.add(animal);
+    return !lineage.has(calf) && getDamProblem(dam, calf) === null;
   }
 
   function listCandidates({ damTag, damRecordId }) {
@@ -31,7 +32,7 @@ export function findDams(herd, newRows, animalsByRecordId) {
     return recordedDam && (!damTag || taggedAnimals.includes(recordedDam)) ? [recordedDam] : taggedAnimals;
   }
 
-  for (const row of newRows) {
+  for (const row of rows) {
     const candidates = listCandidates(row).filter((dam) => canBeDam(dam, row.animal));
     if (candidates.length > 0) damsByCalfId.set(row.animal.id, chooseDam(candidates, row.animal));
   }

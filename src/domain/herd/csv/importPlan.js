@@ -1,4 +1,6 @@
-import { rollup } from 'd3-array';
+import { groups, rollup } from 'd3-array';
+import { addAnimals } from '../animalChanges';
+import { reviseAnimal } from '../changes';
 import { isActive } from '../records';
 import { createAnimalSchema } from '../schemas';
 import { DUPLICATE_TAG_MESSAGE, getTagKey, indexActiveTags } from '../tags';
@@ -64,6 +66,13 @@ function reinterpretDamIds(rows) {
   return rows.map((row) => ({ ...row, damTag: row.damTag || row.damRecordId }));
 }
 
+/** Returns the rows of animals without a dam. Where several rows match one animal, its own row is unknown. */
+function listLinkableRows(existingRows) {
+  return groups(existingRows, (row) => row.animal)
+    .filter(([animal, rows]) => !animal.damId && rows.length === 1)
+    .map(([, [row]]) => row);
+}
+
 /** Returns each distinct question with the number of rows that wait for its answer. */
 function listQuestions(rejectedRows) {
   const questions = rejectedRows.map((row) => row.question).filter(Boolean);
@@ -73,13 +82,14 @@ function listQuestions(rejectedRows) {
 
 /**
  * Decides what importing `rows`, the results of `readRow`, adds to `herd`. The `animals` of the result are
- * inputs of `addAnimals`, each with the `damTag` of its linked dam.
+ * inputs of `addAnimals`, each with the `damTag` of its linked dam. `damLinks` give a dam to animals of `herd`.
  */
 export function planImport(herd, rows, { today, createId }) {
   const { newRows, existingRows, rejectedRows } = classifyRows(herd, reinterpretDamIds(rows), createId);
+  const linkableRows = listLinkableRows(existingRows);
   const dams = findDams(
     herd,
-    newRows,
+    [...newRows, ...linkableRows],
     indexByRecordId([...existingRows, ...newRows], (row) => row.animal),
   );
   const tagsByRecordId = indexByRecordId(rows, (row) => row.tag);
@@ -102,10 +112,19 @@ export function planImport(herd, rows, { today, createId }) {
       const dam = dams.get(row.animal.id);
       return { ...row.animal, notes: buildNotes(row), damId: dam?.id ?? null, damTag: dam?.tag ?? null };
     }),
+    damLinks: linkableRows
+      .filter(({ animal }) => dams.has(animal.id))
+      .map(({ animal }) => ({ animal, dam: dams.get(animal.id) })),
     existingCount: existingRows.length,
     unlinkedDamCount: newRows.filter(getUnlinkedDamTag).length,
     birthYearCount: newRows.filter((row) => row.birthYear).length,
     rejectedRows: rejectedRows.map(({ rowNumber, tag, reason }) => ({ rowNumber, tag, reason })),
     questions: listQuestions(rejectedRows),
   };
+}
+
+/** Returns the change that carries out a result of `planImport` on the same `herd`. */
+export function applyImportPlan(herd, { animals, damLinks }, context) {
+  const linkedAnimals = damLinks.map(({ animal, dam }) => reviseAnimal(animal, { damId: dam.id }, context));
+  return { changedAnimals: [...addAnimals(herd, animals, context).changedAnimals, ...linkedAnimals] };
 }

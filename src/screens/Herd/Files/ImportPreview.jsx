@@ -41,7 +41,7 @@ function RejectedRow({ row }) {
 /** The `preview` of an `animalImport` from `useAnimalImport`, with the choices that change it. */
 export default function ImportPreview({ animalImport }) {
   const { task, preview } = animalImport;
-  const { animals, rejectedRows } = preview.plan;
+  const { animals, damLinks, rejectedRows } = preview.plan;
   const [selectedList, setSelectedList] = useState('new');
   const [isEditingColumns, setIsEditingColumns] = useState(preview.mapping.tag === null);
   const columns = useMemo(() => describeColumns(preview.table), [preview.table]);
@@ -75,14 +75,15 @@ export default function ImportPreview({ animalImport }) {
     </View>
   );
 
+  const [verb, changeCount] = animals.length > 0 ? ['Add', animals.length] : ['Link', damLinks.length];
   const footer = (
     <TaskFooter task={task}>
       <Columns gap={spacing.sm}>
         <Button label="Another file" variant="outline" onPress={animalImport.pickFile} />
-        {animals.length > 0 ? (
+        {changeCount > 0 ? (
           <Button
-            label={`Add ${formatNumber(animals.length)}`}
-            aria-label={`Add ${formatCount(animals.length, 'animal')}`}
+            label={`${verb} ${formatNumber(changeCount)}`}
+            aria-label={`${verb} ${formatCount(changeCount, 'animal')}`}
             isBusy={task.isPending}
             onPress={animalImport.importAnimals}
           />

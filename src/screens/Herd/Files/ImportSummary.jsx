@@ -3,6 +3,21 @@ import { joinDetails } from '../../../domain/herd/animalText';
 import { formatCount, formatNumber } from '../../../utils/formatNumbers';
 import SummaryHero from './SummaryHero';
 
+const MAX_LISTED_LINK_COUNT = 6;
+
+function describeLinks(damLinks) {
+  const links = damLinks
+    .slice(0, MAX_LISTED_LINK_COUNT)
+    .map(({ animal, dam }) => `${animal.tag} to dam ${dam.tag}`);
+  const overflowCount = damLinks.length - links.length;
+  return links.join(', ') + (overflowCount > 0 ? ` and ${formatNumber(overflowCount)} more` : '');
+}
+
+function describeTotal({ animals, damLinks }) {
+  if (animals.length > 0) return formatCount(animals.length, 'animal');
+  return damLinks.length > 0 ? `${formatNumber(damLinks.length)} to link` : 'Nothing to add';
+}
+
 function describeRows({ animals, existingCount, rejectedRows }) {
   return joinDetails([
     animals.length > 0 && 'Ready to add',
@@ -14,16 +29,19 @@ function describeRows({ animals, existingCount, rejectedRows }) {
 /** The result of the `preview` in figures, then `children`, then what the import cannot carry over. */
 export default function ImportSummary({ preview, children }) {
   const { fileName, plan } = preview;
-  const animalCount = plan.animals.length;
   return (
     <>
-      <SummaryHero
-        overline={fileName}
-        value={animalCount > 0 ? formatCount(animalCount, 'animal') : 'Nothing to add'}
-        detail={describeRows(plan)}
-      />
+      <SummaryHero overline={fileName} value={describeTotal(plan)} detail={describeRows(plan)} />
       {children}
-      {animalCount > 0 ? (
+      {plan.damLinks.length > 0 ? (
+        <Notice
+          tone="water"
+          icon="link"
+          message={`Dam found for ${formatCount(plan.damLinks.length, 'animal')} already in your herd`}
+          detail={describeLinks(plan.damLinks)}
+        />
+      ) : null}
+      {plan.animals.length > 0 ? (
         <Notice
           tone="warning"
           message="Treatments and withdrawal dates are not imported."
@@ -33,7 +51,7 @@ export default function ImportSummary({ preview, children }) {
       {plan.unlinkedDamCount > 0 ? (
         <Notice
           message={`No dam matches for ${formatCount(plan.unlinkedDamCount, 'animal')}`}
-          detail="The dam’s tag goes in the notes. To link them, import your cows first."
+          detail="The dam’s tag goes in the notes. To link them, import your cows, then this file again."
         />
       ) : null}
       {plan.birthYearCount > 0 ? (

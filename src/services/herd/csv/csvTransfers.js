@@ -1,5 +1,4 @@
-import { addAnimals } from '../../../domain/herd/animalChanges';
-import { planImport } from '../../../domain/herd/csv/importPlan';
+import { applyImportPlan, planImport } from '../../../domain/herd/csv/importPlan';
 import { CSV_MIME_TYPE } from '../../../utils/csv';
 import { toDateString } from '../../../utils/dates';
 import { scaleProgress } from '../progress';
@@ -28,15 +27,19 @@ export function createCsvTransfers({ files, clock, herdStore, snapshots, runOper
     return { rows, plan: planImport(herd, rows, { today, createId: () => `preview-${(idCount += 1)}` }) };
   }
 
-  /** Plans again on the herd at the moment of the commit, and resolves to the number of animals added. */
+  /** Plans again on the herd at the moment of the commit, and resolves to `{ addedCount, linkedCount }`. */
   function importAnimals(rows, onProgress) {
     return runOperation(async () => {
       await snapshots.takeSnapshot(await herdStore.loadHerd(), 'import', scaleProgress(onProgress, 0, 0.5));
-      const { changedAnimals } = await herdStore.commitChange(
-        (herd, context) => addAnimals(herd, planImport(herd, rows, context).animals, context),
+      let plan;
+      await herdStore.commitChange(
+        (herd, context) => {
+          plan = planImport(herd, rows, context);
+          return applyImportPlan(herd, plan, context);
+        },
         { onProgress: scaleProgress(onProgress, 0.5, 1) },
       );
-      return changedAnimals.length;
+      return { addedCount: plan.animals.length, linkedCount: plan.damLinks.length };
     });
   }
 
