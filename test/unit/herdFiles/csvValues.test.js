@@ -44,7 +44,7 @@ describe('a date', () => {
     expect(listBirthDates(await planBirthDates([text]))).toEqual([null]);
   });
 
-  test.each(['2/30/2026', '3/14', 'DNC', '41519', '1/0/1900'])('of %s rejects its row', async (text) => {
+  test.each(['2/30/2026', '3/14', 'DNC', '31519', '1/0/1900'])('of %s rejects its row', async (text) => {
     expect((await planBirthDates([text])).rejectedRows[0].reason).toBe(
       `“${text}” is not a date like 3/14/2026`,
     );
@@ -54,11 +54,30 @@ describe('a date', () => {
     expect((await planBirthDates(['10/23/2026'])).rejectedRows[0].reason).toContain('future');
   });
 
-  test('that is only a year goes to the notes', async () => {
-    expect(await readCsvAnimal('Tag,Sex,Born', '1,cow,2019')).toMatchObject({
-      birthDate: null,
-      notes: 'Born 2019',
-    });
+  test.each(['2019', '3/2018', '2018-03', 'Spring 2018', "Fall '18", 'Mar-19', 'March 2018'])(
+    'of %s has no day, and goes to the notes',
+    async (text) => {
+      expect((await planBirthDates([text])).animals).toMatchObject([
+        { birthDate: null, notes: `Born ${text}` },
+      ]);
+    },
+  );
+
+  test('is a day number when another in its column can be nothing else', async () => {
+    expect(listBirthDates(await planBirthDates(['40200', '42800', '43525']))).toEqual([
+      '2010-01-22',
+      '2017-03-06',
+      '2019-03-01',
+    ]);
+  });
+
+  test.each([[['41519']], [['41519', '43525', '101519']]])('among %j is asked about', async (texts) => {
+    expect((await planBirthDates(texts)).questions).toMatchObject([{ key: 'digitFormat:birthDate' }]);
+  });
+
+  test('is read without slashes when the user says so', async () => {
+    const plan = await planBirthDates(['41519', '101519'], { 'digitFormat:birthDate': 'monthDayYear' });
+    expect(listBirthDates(plan)).toEqual(['2019-04-15', '2019-10-15']);
   });
 
   test('is month first by default', async () => {
@@ -114,6 +133,11 @@ describe('a sex', () => {
     const lines = ['Tag,Sex,DOB', '1,F,2025-03-01', '2,F,2024-03-01'];
     const { animals } = await planCsv(lines, { answers: { 'sex:f': 'byAge' } });
     expect(animals.map(({ sex }) => sex)).toEqual(['heifer', 'cow']);
+  });
+
+  test('may follow the age of a female whose birth date has no day', async () => {
+    const animal = await readCsvAnimal('Tag,Sex,DOB', '1,F,Spring 2026', { 'sex:f': 'byAge' });
+    expect(animal).toMatchObject({ sex: 'heifer' });
   });
 
   test.each(['Died', 'bull/heifer twins', 'not a cow', 'ex bull'])('of %j rejects its row', async (text) => {

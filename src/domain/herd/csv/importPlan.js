@@ -9,8 +9,8 @@ import { getIdentityKey, matchRows } from './importMatches';
 import { REUSED_TAG_QUESTION } from './importQuestions';
 
 /** Without a birth date, the animals that have had one tag differ by sex, sale or death, or record id. */
-function getRowKey({ fields, birthYear, recordId }) {
-  const details = fields.birthDate ? [] : [birthYear, fields.sex, fields.status, fields.statusDate];
+function getRowKey({ fields, partialBirthDate, recordId }) {
+  const details = fields.birthDate ? [] : [partialBirthDate, fields.sex, fields.status, fields.statusDate];
   return [getIdentityKey(fields), recordId, ...details].join('/');
 }
 
@@ -102,7 +102,11 @@ export function planImport(herd, rows, { today, createId }) {
   /** Keeps what no field can hold in the notes, where they have room. */
   function buildNotes(row) {
     const damTag = getUnlinkedDamTag(row);
-    const lines = [row.animal.notes, row.birthYear && `Born ${row.birthYear}`, damTag && `Dam ${damTag}`];
+    const lines = [
+      row.animal.notes,
+      row.partialBirthDate && `Born ${row.partialBirthDate}`,
+      damTag && `Dam ${damTag}`,
+    ];
     const notes = lines.filter(Boolean).join('\n');
     return notes === row.animal.notes || notesSchema.isValidSync(notes) ? notes : row.animal.notes;
   }
@@ -117,7 +121,7 @@ export function planImport(herd, rows, { today, createId }) {
       .map(({ animal }) => ({ animal, dam: dams.get(animal.id) })),
     existingCount: existingRows.length,
     unlinkedDamCount: newRows.filter(getUnlinkedDamTag).length,
-    birthYearCount: newRows.filter((row) => row.birthYear).length,
+    partialBirthDateCount: newRows.filter((row) => row.partialBirthDate).length,
     rejectedRows: rejectedRows.map(({ rowNumber, tag, reason }) => ({ rowNumber, tag, reason })),
     questions: listQuestions(rejectedRows),
   };

@@ -1,4 +1,5 @@
 // A question is `{ key, text, options }`. Its answer, the `value` of one option, is stored under `key`.
+import { formatDate } from '../../../utils/formatDates';
 import { SEX_LABELS, STATUS_LABELS, toOptions } from '../records';
 
 // More distinct codes than this mean that the wrong column was chosen.
@@ -24,6 +25,19 @@ export const REUSED_TAG_QUESTION = {
   text: 'Some tags are in your records with another status or sale date. Are they the same animals?',
   options: toOptions({ same: 'Same animals', other: 'Other animals' }),
 };
+
+export function getDigitFormatKey(fieldName) {
+  return `digitFormat:${fieldName}`;
+}
+
+/** `readings` are the two dates that `parseDigitDates` finds in `text`. The answer holds for the column. */
+export function createDigitFormatQuestion(fieldName, text, readings) {
+  return {
+    key: getDigitFormatKey(fieldName),
+    text: `Which date is ${text} in this file?`,
+    options: Object.entries(readings).map(([value, date]) => ({ value, label: formatDate(date) })),
+  };
+}
 
 /** `gender` is 'male', 'female', or null when `code` could mean any sex. */
 export function createSexQuestion(code, gender) {

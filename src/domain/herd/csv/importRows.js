@@ -9,12 +9,20 @@ import {
   parseSex,
   parseStatus,
 } from './importCodes';
-import { detectDateOrder, parseSpreadsheetDate } from './importDates';
 import {
+  detectDateOrder,
+  isSerialColumn,
+  parseDigitDates,
+  parsePartialDateYear,
+  parseSpreadsheetDate,
+} from './importDates';
+import {
+  createDigitFormatQuestion,
   createSexQuestion,
   createStatusQuestion,
   DATE_ORDER_QUESTION,
   DEPARTURE_QUESTION,
+  getDigitFormatKey,
   REUSED_TAG_QUESTION,
   SEX_BY_AGE,
   SEXES_BY_GENDER,
@@ -22,7 +30,6 @@ import {
 
 const DATE_FIELDS = ['birthDate', 'statusDate', 'saleDate', 'deathDate', 'disposalDate'];
 const COW_AGE_DAYS = 730;
-const YEAR_PATTERN = /^(?:19|20)\d{2}$/;
 const SEX_CODE_PATTERN = /^(?:\d*|[a-z]{1,2})$/i;
 const SUMMARY_LABEL_PATTERN = /^(?:(?:grand |sub-?)?totals?|average|count)\b/i;
 const ROUNDED_NUMBER_PATTERN = /^\d(?:\.\d+)?E\+\d+$/;
@@ -63,11 +70,33 @@ function askDateOrder(text, context) {
   return getAnswer(context, DATE_ORDER_QUESTION, `“${shortenText(text)}” may have the day before the month`);
 }
 
-function readDate(text, schema, context) {
+function readDigitDate(text, fieldName, context) {
+  const readings = parseDigitDates(text, context.today);
+  if (!readings) return null;
+  const format = context.serialFields.includes(fieldName)
+    ? 'serial'
+    : context.answers[getDigitFormatKey(fieldName)];
+  if (!format && readings.serial && readings.monthDayYear) {
+    const digits = shortenText(text);
+    throw new RowError(
+      `“${digits}” could be two dates`,
+      createDigitFormatQuestion(fieldName, digits, readings),
+    );
+  }
+  return readings[format ?? 'serial'];
+}
+
+function readDate(cells, fieldName, context) {
+  const text = cells[fieldName];
   if (isBlankValue(text)) return null;
-  const date = parseSpreadsheetDate(text, context.dateOrder ?? askDateOrder(text, context));
+  const date =
+    readDigitDate(text, fieldName, context) ??
+    parseSpreadsheetDate(text, context.dateOrder ?? askDateOrder(text, context));
   if (!date) throw new RowError(`“${shortenText(text)}” is not a date like 3/14/2026`);
-  return validateValue(schema, date);
+  return validateValue(
+    fieldName === 'birthDate' ? context.fieldSchemas.birthDate : context.eventDateSchema,
+    date,
+  );
 }
 
 /** Herd software keeps "Heifer" as the sex for life, and says "Cow" in the type. */
@@ -110,7 +139,7 @@ function readStatusDate(cells, { status, birthDate }, context) {
     (name) => isEventRecorded(cells[name]) && !isStatusMark(cells[name], status),
   );
   if (!fieldName) return null;
-  const date = readDate(cells[fieldName], context.eventDateSchema, context);
+  const date = readDate(cells, fieldName, context);
   if (birthDate && date < birthDate) throw new RowError(`Marked ${status} before it was born`);
   return date;
 }
@@ -119,9 +148,10 @@ function readAnimalFields(cells, context) {
   const { fieldSchemas } = context;
   const tag = readTag(cells.tag, context);
   const status = readStatus(cells, context);
-  // A year alone is kept in the notes, because any full date would be invented.
-  const birthYear = YEAR_PATTERN.test(cells.birthDate) ? cells.birthDate : null;
-  const birthDate = birthYear ? null : readDate(cells.birthDate, fieldSchemas.birthDate, context);
+  // A date without a day is kept in the notes, because any full date would be invented.
+  const birthYear = parsePartialDateYear(cells.birthDate);
+  const birthDate = birthYear ? null : readDate(cells, 'birthDate', context);
+  const approximateBirthDate = birthYear ? `${birthYear}-07-01` : birthDate;
   const fields = {
     tag,
     birthDate,
@@ -129,11 +159,11 @@ function readAnimalFields(cells, context) {
     statusDate: readStatusDate(cells, { status, birthDate }, context),
     breed: cells.breed && validateValue(fieldSchemas.breed, cells.breed, 'Breed'),
     notes: cells.notes && validateValue(fieldSchemas.notes, cells.notes, 'Notes'),
-    sex: readSex(cells, birthDate, context),
+    sex: readSex(cells, approximateBirthDate, context),
   };
   return {
     fields,
-    birthYear,
+    partialBirthDate: birthYear && cells.birthDate,
     damTag: isBlankValue(cells.damTag) ? '' : cells.damTag,
     damRecordId: cells.damRecordId,
     reusedTagAnswer: context.answers[REUSED_TAG_QUESTION.key],
@@ -146,16 +176,15 @@ function readAnimalFields(cells, context) {
  */
 export function createRowReader(table, { mapping, answers, today }) {
   const getCell = (row, fieldName) => row.cells[mapping[fieldName]] ?? '';
+  const listCells = (fieldName) => table.rows.map((row) => getCell(row, fieldName));
+  const dateFields = DATE_FIELDS.filter((name) => mapping[name] !== null);
   const context = {
     answers,
     today,
     fieldSchemas: createAnimalSchema(today).fields,
     eventDateSchema: createEventDateSchema(today),
-    dateOrder: detectDateOrder(
-      DATE_FIELDS.filter((name) => mapping[name] !== null).flatMap((name) =>
-        table.rows.map((row) => getCell(row, name)),
-      ),
-    ),
+    dateOrder: detectDateOrder(dateFields.flatMap(listCells)),
+    serialFields: dateFields.filter((name) => isSerialColumn(listCells(name), today)),
   };
 
   return function readRow(row) {

@@ -54,10 +54,10 @@ export default function ImportSummary({ preview, children }) {
           detail="The dam’s tag goes in the notes. To link them, import your cows, then this file again."
         />
       ) : null}
-      {plan.birthYearCount > 0 ? (
+      {plan.partialBirthDateCount > 0 ? (
         <Notice
-          message={`Only a birth year for ${formatCount(plan.birthYearCount, 'animal')}`}
-          detail="The year goes in the notes, and the date of birth stays unknown."
+          message={`No day of birth for ${formatCount(plan.partialBirthDateCount, 'animal')}`}
+          detail="The month, season or year goes in the notes, and the date of birth stays unknown."
         />
       ) : null}
     </>
