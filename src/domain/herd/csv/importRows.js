@@ -194,6 +194,12 @@ export function createRowReader(table, { mapping, answers, today }) {
       if (row.cells.slice(table.headers.length).some(Boolean)) {
         throw new RowError('More values than columns. Put text that has a comma in quotation marks');
       }
+      // Decoding marks each byte that is not UTF-8 with U+FFFD.
+      if (Object.values(cells).some((cell) => cell.includes('\uFFFD'))) {
+        throw new RowError(
+          'A character such as ’ or ½ is unreadable. Save the file as “CSV UTF-8” and import it again',
+        );
+      }
       return { ...identity, ...readAnimalFields(cells, context) };
     } catch (error) {
       if (!(error instanceof RowError)) throw error;

@@ -7,8 +7,6 @@ import { mapWithProgress, splitIntoBatches } from '../progress';
 
 const MAX_FILE_MB = 10;
 const ROWS_PER_BATCH = 20;
-// Decoding marks invalid UTF-8 with U+FFFD. NUL comes from UTF-16 and from binary files such as workbooks.
-const UNREADABLE_TEXT_PATTERN = /[\uFFFD\0]/;
 const UNREADABLE_TEXT_MESSAGE =
   'This file is not UTF-8 CSV text. Open it in your spreadsheet, choose Save As, and pick “CSV UTF-8”.';
 
@@ -18,7 +16,8 @@ export async function readSpreadsheet(reader) {
     throw new UserFacingError(`This file is over ${MAX_FILE_MB} MB. Split it into smaller files.`);
   }
   const text = strFromU8(await reader.readBytes(0, reader.size));
-  if (UNREADABLE_TEXT_PATTERN.test(text)) throw new UserFacingError(UNREADABLE_TEXT_MESSAGE);
+  // NUL comes from UTF-16 and from binary files such as workbooks.
+  if (text.includes('\0')) throw new UserFacingError(UNREADABLE_TEXT_MESSAGE);
   const table = parseCsvTable(text);
   return { table, mapping: detectColumnMapping(table) };
 }
