@@ -35,6 +35,7 @@ describe('a status', () => {
     ['Sold', 'X', 'sold'],
     ['Sold', 'No', 'active'],
     ['Active', 'Yes', 'active'],
+    ['Active', 'Dead', 'dead'],
   ])('under %s with the mark %s is %s', async (header, mark, status) => {
     expect(await readCsvAnimal(`Tag,Sex,${header}`, `1,cow,${mark}`)).toMatchObject({
       status,
@@ -58,6 +59,10 @@ describe('a status', () => {
   test('takes the disposal date with the answer', async () => {
     const animal = await readCsvAnimal('Tag,Sex,Disposal Date', '1,cow,10/15/2025', { departure: 'dead' });
     expect(animal).toMatchObject({ status: 'dead', statusDate: '2025-10-15' });
+  });
+
+  test('is not read from Disposition, which is temperament', async () => {
+    expect(await readCsvAnimal('Tag,Sex,Disposition', '1,cow,Calm')).toMatchObject({ status: 'active' });
   });
 
   test('is not taken for a header', () => {

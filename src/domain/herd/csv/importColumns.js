@@ -63,15 +63,7 @@ export const IMPORT_FIELDS = [
   {
     name: 'status',
     label: 'Status',
-    headers: [
-      'status',
-      'animalstatus',
-      'herdstatus',
-      'currentstatus',
-      'disposition',
-      'disposalcode',
-      'disposalreason',
-    ],
+    headers: ['status', 'animalstatus', 'herdstatus', 'currentstatus', 'disposalcode', 'disposalreason'],
   },
   {
     name: 'notes',

@@ -119,7 +119,7 @@ function readSex(cells, birthDate, context) {
 /** A sale or a death outranks a status such as "Open", which is often left as it was. */
 function readStatus(cells, context) {
   const code = isBlankValue(cells.status) ? '' : shortenText(cells.status);
-  const statedStatus = code ? parseStatus(code) : 'active';
+  const statedStatus = code ? parseStatus(code) : (parseStatus(cells.activeFlag) ?? 'active');
   if (statedStatus === 'reference')
     throw new RowError('A pedigree entry (Reference), not an animal of your herd');
   if (statedStatus === 'sold' || statedStatus === 'dead') return statedStatus;
