@@ -4,13 +4,13 @@ import { countDaysBetween } from '../../utils/dates';
 import { findBucket, getFeederBucketKey, isThinBucket } from './weightBuckets';
 
 /**
- * Returns the feeder price of `cattleClass` at `weightLb` from the newest single-barn sale that has it, or
- * null. Only the week up to the newest stored sale counts, and a weekly summary only when no barn has it.
+ * Returns the feeder price of `cattleClass` at `weightLb` in the week up to the newest stored sale, or null.
+ * The order of preference is a barn over a summary, a bucket that is not thin, a default barn, and the date.
  */
 export function findLatestPrice(auctions, { cattleClass, weightLb }) {
   const bucketKey = getFeederBucketKey(cattleClass, weightLb);
   const newestDate = max(auctions, (auction) => auction.sales[0]?.saleDate);
-  const prices = auctions.flatMap(({ id, name, isSummary, sales }) =>
+  const prices = auctions.flatMap(({ id, name, isSummary, isDefault = false, sales }) =>
     sales
       .map((sale) => ({
         auctionId: id,
@@ -18,6 +18,7 @@ export function findLatestPrice(auctions, { cattleClass, weightLb }) {
         saleId: sale.id,
         saleDate: sale.saleDate,
         isSummary,
+        isDefault,
         bucket: findBucket(sale, bucketKey),
       }))
       .filter(({ bucket, saleDate }) => bucket && countDaysBetween(saleDate, newestDate) <= SALE_WEEK_DAYS),
@@ -26,6 +27,8 @@ export function findLatestPrice(auctions, { cattleClass, weightLb }) {
     prices,
     (first, second) =>
       first.isSummary - second.isSummary ||
+      isThinBucket(first.bucket) - isThinBucket(second.bucket) ||
+      second.isDefault - first.isDefault ||
       descending(first.saleDate, second.saleDate) ||
       second.bucket.head - first.bucket.head,
   );

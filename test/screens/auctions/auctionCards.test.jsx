@@ -93,8 +93,10 @@ test('saved calves are valued at the latest sale', async () => {
   );
 });
 
-test('a thin bucket says so', async () => {
-  await renderApp({ platform: createPlatformWithSale({ head: 8 }), settings: { myCalves: MY_CALVES } });
+test('a thin bucket says so when no other barn has a price', async () => {
+  const platform = createPlatformWithSale({ head: 8 });
+  platform.network.setMode('auctionB', 'unreachable');
+  await renderApp({ platform, settings: { myCalves: MY_CALVES } });
   await screen.findByText('$400.00');
   expect(screen.getByRole('button', { name: /My calves/ })).toHaveTextContent(/Thin market: only 8 head/);
 });

@@ -83,6 +83,19 @@ describe('findLatestPrice', () => {
     expect(findPrice(...barns)).toMatchObject({ auctionId: 'B', saleDate: '2026-10-20' });
   });
 
+  test('prefers a bucket that is not thin to a newer thin one', () => {
+    const barns = [
+      buildBarn('A', buildSale('2026-10-21', { head: 13 })),
+      buildBarn('B', buildSale('2026-10-19', {})),
+    ];
+    expect(findPrice(...barns).auctionId).toBe('B');
+  });
+
+  test('prefers a default barn to a newer sale at an added barn', () => {
+    const defaultBarn = { ...buildBarn('A', buildSale('2026-10-19', {})), isDefault: true };
+    expect(findPrice(buildBarn('riverton', buildSale('2026-10-20', {})), defaultBarn).auctionId).toBe('A');
+  });
+
   test('prefers a barn to a newer summary', () => {
     expect(
       findPrice(buildSummary(buildSale('2026-10-17', {})), buildBarn('A', buildSale('2026-10-14', {})))
