@@ -23,9 +23,10 @@ export function formatSalePeriod({ saleDate, isSummary }, today) {
   return isSummary ? `Week ending ${formatDate(saleDate, today)}` : formatWeekdayDate(saleDate, today);
 }
 
-/** "Wed, Oct 21 · 3,412 head" */
-export function formatSaleSummary({ isSummary }, { saleDate, totalHead }, today) {
-  return `${formatSalePeriod({ saleDate, isSummary }, today)} · ${formatNumber(totalHead)} head`;
+/** "Wed, Oct 21 · 3,412 head", with " · preliminary" until the report is final. */
+export function formatSaleSummary({ isSummary }, { saleDate, totalHead, isPreliminary }, today) {
+  const status = isPreliminary ? ' · preliminary' : '';
+  return `${formatSalePeriod({ saleDate, isSummary }, today)} · ${formatNumber(totalHead)} head${status}`;
 }
 
 /** "$428.10/cwt on 517 head" */

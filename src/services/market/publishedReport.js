@@ -29,7 +29,7 @@ async function fetchLatestRelease(httpClient, reportId) {
  * Downloads and parses the Market News report `reportId`, unless USDA still lists the release `publishedAt`.
  * Resolves to null when it is unchanged, else to `{ report, publishedAt }`; store both and pass `publishedAt`
  * next time. The listing can update before the PDF does, so `publishedAt` is null until
- * `getReportDate(report)` equals the listed end date.
+ * `getReportDate(report)` equals the listed end date, and while a final release still has a preliminary PDF.
  */
 export async function fetchReportIfChanged(
   { httpClient, clock },
@@ -40,6 +40,8 @@ export async function fetchReportIfChanged(
 
   const report = parseReport(await httpClient.getBytes(getLatestReportUrl(reportId)));
   const isRecentCorrection = release?.correction && clock.now() - release.publishedAt < CORRECTION_DELAY_MS;
-  const isListedRelease = release?.reportEndDate === getReportDate(report) && !isRecentCorrection;
+  const isSuperseded = release?.final && report.isPreliminary;
+  const isListedRelease =
+    release?.reportEndDate === getReportDate(report) && !isRecentCorrection && !isSuperseded;
   return { report, publishedAt: isListedRelease ? release.publishedAt : null };
 }

@@ -7,9 +7,9 @@ import { enterText, pressButton, pressControl, pullToRefresh } from '../../suppo
 
 const MY_CALVES = { sex: 'steer', weightLb: 575, headCount: 100 };
 
-function serveSale({ network }, { saleDate = '2026-10-21', publishedAt, ...lot }) {
+function serveSale({ network }, { saleDate = '2026-10-21', publishedAt, status, ...lot }) {
   const tables = [buildTable([{ head: 50, weightLb: 560, price: 400, ...lot }])];
-  serveAuctionReport(network, { reportId: 1774, saleDate, publishedAt, tables });
+  serveAuctionReport(network, { reportId: 1774, saleDate, publishedAt, status, tables });
 }
 
 function createPlatformWithSale(sale = {}) {
@@ -120,4 +120,9 @@ test('a summary added in Settings is labelled as a week', async () => {
   await pressControl('checkbox', /Montana weekly summary/);
   await restartApp(platform);
   expect(await screen.findByRole('button', { name: /^Week ending Oct 17/ })).toHaveTextContent(/^Montana/);
+});
+
+test('a preliminary sale says so', async () => {
+  await renderApp({ platform: createPlatformWithSale({ status: 'Preliminary' }) });
+  expect(await screen.findByRole('button', { name: '$400.00' })).toHaveTextContent(/head · preliminary/);
 });

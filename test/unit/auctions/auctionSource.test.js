@@ -78,6 +78,21 @@ test.each([
   expect(countDownloads()).toBe(expectedCount);
 });
 
+test('downloads the final report that follows a final listing', async () => {
+  const { replies, refresh, listRelease } = await setUpAuction();
+  const finalPdf = replies['ams_1774.pdf'];
+  listRelease();
+  replies['ams_1774.pdf'] = buildAuctionPdf({
+    reportId: 1774,
+    saleDate: '2026-10-21',
+    status: 'Preliminary',
+    tables: [],
+  });
+  await refresh();
+  replies['ams_1774.pdf'] = finalPdf;
+  expect((await refresh()).sales).toMatchObject([{ isPreliminary: false }]);
+});
+
 describe('a failed refresh leaves storage unchanged', () => {
   test.each([
     ['a 403', (response) => response.writeHead(403).end('Access denied'), UnreachableError],
