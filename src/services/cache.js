@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 const KEY_PREFIX = 'cache/v1/';
 
 /**
@@ -7,7 +9,32 @@ const KEY_PREFIX = 'cache/v1/';
  * the stored data (or null) so that it can accumulate history or skip an unchanged download.
  */
 export function createCache({ storage, clock }) {
+  const enqueue = pLimit(1);
+  // Changes not yet in storage, oldest first, where null is a removal. On a full phone they are read from here.
+  const pendingEntries = new Map();
+
+  /**
+   * Resolves to whether every pending entry is now in storage. It stops at the first failure, so that
+   * an entry is not stored ahead of an earlier one that it refers to.
+   */
+  function savePendingEntries() {
+    return enqueue(async () => {
+      for (const [key, entry] of pendingEntries) {
+        if (entry) await storage.setItem(KEY_PREFIX + key, JSON.stringify(entry));
+        else await storage.removeItem(KEY_PREFIX + key);
+        if (pendingEntries.get(key) === entry) pendingEntries.delete(key);
+      }
+      return true;
+    }).catch(() => false);
+  }
+
+  function appendPendingEntry(key, entry) {
+    pendingEntries.delete(key);
+    pendingEntries.set(key, entry);
+  }
+
   async function readEntry(key) {
+    if (pendingEntries.has(key)) return pendingEntries.get(key);
     const json = await storage.getItem(KEY_PREFIX + key);
     try {
       return JSON.parse(json);
@@ -19,12 +46,14 @@ export function createCache({ storage, clock }) {
 
   async function writeEntry(key, data) {
     const entry = { data, fetchedAt: clock.now() };
-    await storage.setItem(KEY_PREFIX + key, JSON.stringify(entry));
+    appendPendingEntry(key, entry);
+    await savePendingEntries();
     return entry;
   }
 
-  function removeEntries(keys) {
-    return storage.multiRemove(keys.map((key) => KEY_PREFIX + key));
+  async function removeEntries(keys) {
+    keys.forEach((key) => appendPendingEntry(key, null));
+    await savePendingEntries();
   }
 
   /** An entry dated in the future, after the device clock was set back, is stale too. */
@@ -38,5 +67,5 @@ export function createCache({ storage, clock }) {
     return writeEntry(resource.key, await resource.load(previousEntry?.data ?? null));
   }
 
-  return { readEntry, writeEntry, removeEntries, isEntryFresh, refreshResource };
+  return { readEntry, writeEntry, removeEntries, savePendingEntries, isEntryFresh, refreshResource };
 }

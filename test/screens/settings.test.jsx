@@ -119,6 +119,11 @@ describe('Refresh data', () => {
     expect(await screen.findByText('Moisture, next 5 days')).toBeOnTheScreen();
   });
 
+  test('says when a full phone saved nothing', async () => {
+    await openSettings(/Refresh data/, { prepare: ({ storage }) => storage.failWritesAfter(0) });
+    expect(await screen.findByText(/^Could not save the latest data/)).toBeOnTheScreen();
+  });
+
   test('counts the sources that failed', async () => {
     const platform = createFakePlatform();
     platform.network.setMode('cutout', 'refusing');

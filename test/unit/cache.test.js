@@ -38,3 +38,31 @@ test('replaces a corrupt entry', async () => {
   await storage.setItem('cache/v1/counter', '{"da');
   expect((await cache.refreshResource(counterResource)).data).toBe(1);
 });
+
+describe('when storage is full', () => {
+  async function createFullCache() {
+    const context = await createFilledCache();
+    context.storage.failWritesAfter(0);
+    await context.cache.refreshResource(counterResource);
+    return context;
+  }
+
+  test('the loaded data stays readable', async () => {
+    const { cache } = await createFullCache();
+    expect((await cache.readEntry('counter')).data).toBe(2);
+  });
+
+  test('the next successful write also saves the earlier entry', async () => {
+    const { cache, storage, clock } = await createFullCache();
+    storage.failWritesAfter(Infinity);
+    await cache.writeEntry('other', 1);
+    expect((await createCache({ storage, clock }).readEntry('counter')).data).toBe(2);
+  });
+
+  test('a later entry is not saved ahead of an earlier one', async () => {
+    const { cache, storage } = await createFullCache();
+    storage.failWritesAfter(1);
+    await cache.writeEntry('other', 1);
+    expect(storage.entries.has('cache/v1/other')).toBe(false);
+  });
+});

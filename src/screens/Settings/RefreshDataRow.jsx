@@ -9,6 +9,9 @@ import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { formatElapsedTime } from '../../utils/formatDates';
 
+const STORAGE_FAILURE_MESSAGE =
+  'Could not save the latest data. Free some space on this phone and try again.';
+
 function describeFailure(failureCount, resourceCount) {
   if (failureCount === 0) return null;
   if (failureCount === resourceCount) return 'No source answered. Check your signal and try again.';
@@ -16,7 +19,7 @@ function describeFailure(failureCount, resourceCount) {
 }
 
 export default function RefreshDataRow() {
-  const { listResources, clock } = useServices();
+  const { listResources, cache, clock } = useServices();
   const { settings, updateSettings } = useSettings();
   const refreshResources = useResourceRefresh();
   const { runAction, isPending } = useAction();
@@ -27,8 +30,10 @@ export default function RefreshDataRow() {
     setFailureMessage(null);
     const resources = listResources(settings);
     const failureCount = await refreshResources(resources);
-    setFailureMessage(describeFailure(failureCount, resources.length));
-    if (failureCount === 0) await updateSettings({ lastRefresh: new Date(clock.now()).toISOString() });
+    const isSaved = await cache.savePendingEntries();
+    const message = isSaved ? describeFailure(failureCount, resources.length) : STORAGE_FAILURE_MESSAGE;
+    setFailureMessage(message);
+    if (!message) await updateSettings({ lastRefresh: new Date(clock.now()).toISOString() });
   }
 
   const idleText = settings.lastRefresh

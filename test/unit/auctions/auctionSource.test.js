@@ -165,3 +165,11 @@ test('downloads an unchanged report again when its history is lost', async () =>
   storage.entries.set('cache/v1/auctions/A/history', '{');
   expect(listDates(await refresh())).toEqual(['2026-10-21']);
 });
+
+test('a new sale joins the stored ones when storage is full', async () => {
+  const { replies, refresh, storage } = await setUpAuction();
+  await refresh();
+  storage.failWritesAfter(0);
+  replies['ams_1774.pdf'] = buildPdf(1774, '2026-10-28');
+  expect(listDates(await refresh())).toEqual(['2026-10-28', '2026-10-21']);
+});

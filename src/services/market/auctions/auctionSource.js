@@ -40,8 +40,8 @@ export function createAuctionSource({ httpClient, cache, clock }) {
       reports.map((report) => refreshReport(id, report.id, previousStates[report.id])),
     );
     const errors = results.map((result) => result.reason).filter(Boolean);
-    const storageError = errors.find((error) => !isSourceError(error));
-    if (storageError || errors.length === reports.length) throw storageError ?? errors[0];
+    const unexpectedError = errors.find((error) => !isSourceError(error));
+    if (unexpectedError || errors.length === reports.length) throw unexpectedError ?? errors[0];
 
     const reportStates = reports.map((report, index) => {
       const { value: state } = results[index];
