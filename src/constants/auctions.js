@@ -2,6 +2,7 @@ import { HOUR_MS } from './durations';
 
 /**
  * `reports` are USDA Market News report ids; a barn with two sale days has two, told apart by `day`.
+ * The first report is year-round, and a second is seasonal.
  * A summary adds up one week of a state's barns. `shortName` labels an added auction in a compact list.
  */
 export const AUCTIONS = [

@@ -9,6 +9,8 @@ function buildRemoteQuery(cache, resource) {
   return { queryKey: getRemoteQueryKey(resource.key), queryFn: () => cache.refreshResource(resource) };
 }
 
+const isPartialEntry = (resource, entry) => resource.isPartial?.(entry.data) ?? false;
+
 function getStatus({ entry, error, isOnline }) {
   if (error && !(error instanceof UnreachableError)) return 'unavailable';
   if (error || (entry && !isOnline)) return 'offline';
@@ -19,9 +21,9 @@ function getStatus({ entry, error, isOnline }) {
  * Returns a "source" for each resource (see `services/cache.js`):
  * `{ data, fetchedAt, status, error, isFetching, refresh }`.
  *
- * Stored data is returned first, and a request follows only when it is older than `maxAgeMs`. `status` is
- * 'loading', 'ready', 'offline' (unreachable) or 'unavailable' (unparseable). `data` keeps the stored value
- * in both failure states, and is null when nothing is stored.
+ * Stored data is returned first, and a request follows only when it is partial or older than `maxAgeMs`.
+ * `status` is 'loading', 'ready', 'offline' (unreachable) or 'unavailable' (unparseable). `data` keeps the
+ * stored value in both failure states, and is null when nothing is stored.
  */
 export function useRemoteDataList(resources) {
   const { cache, networkStatus } = useServices();
@@ -44,7 +46,11 @@ export function useRemoteDataList(resources) {
       ...buildRemoteQuery(cache, resource),
       enabled: storedQueries[index].isFetched,
       staleTime: ({ state }) =>
-        !state.error && cache.isEntryFresh(state.data, resource.maxAgeMs) ? Infinity : 0,
+        !state.error &&
+        cache.isEntryFresh(state.data, resource.maxAgeMs) &&
+        !isPartialEntry(resource, state.data)
+          ? Infinity
+          : 0,
     })),
   });
 
@@ -72,7 +78,9 @@ export function useResourceRefresh() {
     const results = await Promise.allSettled(
       resources.map((resource) => queryClient.fetchQuery(buildRemoteQuery(cache, resource))),
     );
-    return results.filter((result) => result.status === 'rejected').length;
+    return results.filter(
+      ({ status, value }, index) => status === 'rejected' || isPartialEntry(resources[index], value),
+    ).length;
   };
 }
 

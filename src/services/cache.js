@@ -6,7 +6,8 @@ const KEY_PREFIX = 'cache/v1/';
  * Persists parsed remote data as `{ data, fetchedAt }` entries, one storage key each, without expiry.
  *
  * A "resource" is `{ key, maxAgeMs, load(previousData) }`. `load` requests and parses the data, and receives
- * the stored data (or null) so that it can accumulate history or skip an unchanged download.
+ * the stored data (or null) so that it can accumulate history or skip an unchanged download. With the
+ * optional `isPartial(data)`, data that lacks an essential part is stored and shown, but is never fresh.
  */
 export function createCache({ storage, clock }) {
   const enqueue = pLimit(1);

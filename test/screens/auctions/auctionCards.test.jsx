@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../src/constants/durations';
+import { HttpReply } from '../../fakes/fakeNetwork';
 import { createFakePlatform } from '../../fakes/fakePlatform';
 import { buildTable, serveAuctionReport } from '../../fixtures/auctionReport';
-import { renderApp, restartApp } from '../../support/renderApp';
+import { renderApp, restartApp, resumeApp } from '../../support/renderApp';
 import { enterText, pressButton, pressControl, pullToRefresh } from '../../support/userActions';
 
 const MY_CALVES = { sex: 'steer', weightLb: 575, headCount: 100 };
@@ -125,4 +126,42 @@ test('a summary added in Settings is labelled as a week', async () => {
 test('a preliminary sale says so', async () => {
   await renderApp({ platform: createPlatformWithSale({ status: 'Preliminary' }) });
   expect(await screen.findByRole('button', { name: '$400.00' })).toHaveTextContent(/head · preliminary/);
+});
+
+describe('when only the seasonal reports answer', () => {
+  async function renderWithSeasonalSales(options) {
+    const platform = createFakePlatform();
+    platform.network.addEndpoint({ pattern: /ams_177[47]/, respond: () => new HttpReply(503) });
+    await renderApp({ platform, ...options });
+    await screen.findByText(/^Wednesday report unavailable/);
+    return platform;
+  }
+
+  test('returning to the app retries the year-round report', async () => {
+    serveSale(await renderWithSeasonalSales(), {});
+    await resumeApp();
+    expect(await screen.findByText('$400.00')).toBeOnTheScreen();
+  });
+
+  test('my calves say how old their price is', async () => {
+    await renderWithSeasonalSales({ settings: { myCalves: MY_CALVES } });
+    expect(screen.getByText('Old price: this sale was 33 weeks ago')).toBeOnTheScreen();
+  });
+
+  test('Refresh data counts both barns as failed', async () => {
+    await renderWithSeasonalSales();
+    await pressButton('Settings');
+    await pressButton(/Refresh data/);
+    expect(await screen.findByText(/^2 of \d+ sources did not update/)).toBeOnTheScreen();
+  });
+});
+
+test('a missing seasonal report is not requested again by the next screen', async () => {
+  const platform = createPlatformWithSale();
+  const respond = jest.fn(() => new HttpReply(404));
+  platform.network.addEndpoint({ pattern: /mnreports\/ams_1776/, respond });
+  await renderApp({ platform });
+  await pressButton('$400.00');
+  await screen.findByText('Price by weight');
+  expect(respond).toHaveBeenCalledTimes(1);
 });

@@ -10,13 +10,12 @@ import {
   formatBucketLabel,
   formatPriceBasis,
   formatSalePeriod,
-  formatThinWarning,
 } from '../../../domain/auctions/auctionLabels';
 import { calculateCalfValue } from '../../../domain/auctions/myCalves';
 import { getFeederBucketKey } from '../../../domain/auctions/weightBuckets';
 import { useToday } from '../../../hooks/useClock';
 import { formatCount, formatNumber, formatUsd } from '../../../utils/formatNumbers';
-import WarningText from './WarningText';
+import PriceWarnings from './PriceWarnings';
 
 function CalfValue({ value: { perHeadUsd, totalUsd } }) {
   return (
@@ -53,9 +52,7 @@ export default function MyCalvesCard({ auctions, myCalves }) {
           </AppText>
           <Icon name="create-outline" color={colors.accent} />
         </Row>
-        {value?.price.isThin ? (
-          <WarningText color={colors.accent}>{formatThinWarning(value.price.bucket)}</WarningText>
-        ) : null}
+        {value ? <PriceWarnings price={value.price} color={colors.accent} /> : null}
       </HeroCard>
     </Touchable>
   );

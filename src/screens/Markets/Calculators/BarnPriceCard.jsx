@@ -2,15 +2,11 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import CardHeader from '../../../components/CardHeader';
 import Figure from '../../../components/Figure';
-import {
-  formatBucketLabel,
-  formatSalePeriod,
-  formatThinWarning,
-} from '../../../domain/auctions/auctionLabels';
+import { formatBucketLabel, formatSalePeriod } from '../../../domain/auctions/auctionLabels';
 import { getFeederBucketKey } from '../../../domain/auctions/weightBuckets';
 import { useToday } from '../../../hooks/useClock';
 import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
-import WarningText from '../Auctions/WarningText';
+import PriceWarnings from '../Auctions/PriceWarnings';
 
 const TITLE = 'At the latest sale';
 
@@ -33,7 +29,7 @@ export default function BarnPriceCard({ calves, price, children }) {
       <AppText variant="caption">
         Average of {formatNumber(price.bucket.head)} head · {price.auctionName}
       </AppText>
-      {price.isThin ? <WarningText>{formatThinWarning(price.bucket)}</WarningText> : null}
+      <PriceWarnings price={price} />
       {children}
     </Card>
   );

@@ -59,6 +59,8 @@ export function createAuctionSource({ httpClient, cache, clock }) {
       key: `auctions/${auction.id}`,
       maxAgeMs: AUCTION_MAX_AGE_MS,
       load: (previousData) => loadAuction(auction, previousData),
+      // A seasonal report answers all year with its last sale, so only the year-round one shows that data is current.
+      isPartial: ({ reportStates }) => reportStates[auction.reports[0].id].hasFailed,
     };
   }
 
