@@ -1,5 +1,5 @@
 import { greatest } from 'd3-array';
-import { MAX_COMPARISON_DAYS } from '../../constants/auctions';
+import { MAX_COMPARISON_DAYS, SALE_WEEK_DAYS } from '../../constants/auctions';
 import { countDaysBetween } from '../../utils/dates';
 import { roundTo } from '../../utils/numbers';
 import { findBucket, getFeederBucketKey, isSameBucket, isThinBucket } from './weightBuckets';
@@ -32,16 +32,20 @@ function findPreviousPrice(sales, saleDate, bucketKey) {
 }
 
 /**
- * Returns `{ sale, bucketKey, bucket, isThin, previous, change }` for the auction's latest sale, or null
- * without one. `bucket` is that of `myCalves`, and null when the sale lacks it; without `myCalves` it is the
- * best-tested calf bucket. `change` is against `previous`, the same bucket at the auction's last sale with it.
+ * Returns `{ sale, bucketKey, bucket, isThin, previous, change }`, or null without sales. `bucketKey` is that of
+ * `myCalves`, else the best-tested calf bucket. `sale` is the newest of the sale week with that bucket, else the
+ * latest, with a null `bucket`. `change` is against `previous`, the same bucket at the sale before with it.
  */
 export function getHeadline({ sales }, myCalves) {
-  const [sale] = sales;
-  if (!sale) return null;
+  const [latestSale] = sales;
+  if (!latestSale) return null;
   const bucketKey = myCalves
     ? getFeederBucketKey(myCalves.sex, myCalves.weightLb)
-    : selectDefaultBucketKey(sale);
+    : selectDefaultBucketKey(latestSale);
+  const weekSales = sales.filter(
+    ({ saleDate }) => countDaysBetween(saleDate, latestSale.saleDate) <= SALE_WEEK_DAYS,
+  );
+  const sale = weekSales.find((weekSale) => findBucket(weekSale, bucketKey)) ?? latestSale;
   const bucket = findBucket(sale, bucketKey);
   const previous = bucket && findPreviousPrice(sales, sale.saleDate, bucketKey);
   return {

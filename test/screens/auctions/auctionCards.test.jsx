@@ -165,3 +165,12 @@ test('a missing seasonal report is not requested again by the next screen', asyn
   await screen.findByText('Price by weight');
   expect(respond).toHaveBeenCalledTimes(1);
 });
+
+test('a price from earlier in the week names its sale', async () => {
+  const platform = createPlatformWithSale({ saleDate: '2026-10-19' });
+  await renderApp({ platform, settings: { myCalves: MY_CALVES } });
+  await screen.findByText('$400.00');
+  serveSale(platform, { weightLb: 810, publishedAt: 2 });
+  await pullToRefresh();
+  expect(await screen.findByText('Price from Mon, Oct 19. None in the latest sale.')).toBeOnTheScreen();
+});

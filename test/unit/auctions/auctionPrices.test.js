@@ -58,6 +58,14 @@ describe('getHeadline', () => {
     expect(getSalesHeadline([sale], MY_CALVES)).toMatchObject({ bucket: null, change: null });
   });
 
+  test.each([
+    ['2026-10-19', { sale: { saleDate: '2026-10-19' }, bucket: { weightedAvg: 400 } }],
+    ['2026-10-14', { sale: { saleDate: '2026-10-22' }, bucket: null }],
+  ])('falls back to a sale of my calves on %s only within the sale week', (saleDate, expected) => {
+    const sales = [buildSale('2026-10-22', { class: 'heifer' }), buildSale(saleDate, {})];
+    expect(getSalesHeadline(sales, MY_CALVES)).toMatchObject(expected);
+  });
+
   test('compares with the last sale that had the same bucket', () => {
     const sales = [
       buildSale('2026-10-21', { weightedAvg: 406.35 }),

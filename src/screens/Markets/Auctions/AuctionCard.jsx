@@ -9,6 +9,7 @@ import Row from '../../../components/Row';
 import { colors, spacing } from '../../../constants/theme';
 import {
   formatBucketLabel,
+  formatSalePeriod,
   formatSaleSummary,
   formatThinWarning,
 } from '../../../domain/auctions/auctionLabels';
@@ -21,9 +22,10 @@ import { formatUsd } from '../../../utils/formatNumbers';
 import HeadlineChange from './HeadlineChange';
 import WarningText from './WarningText';
 
-function HeadlinePrice({ headline }) {
+function HeadlinePrice({ headline, latestSale }) {
+  const today = useToday();
   const isLargeText = useIsLargeText();
-  const { bucket, bucketKey, isThin } = headline;
+  const { sale, bucket, bucketKey, isThin } = headline;
   if (!bucket) {
     return <AppText color={colors.secondaryText}>No {formatBucketLabel(bucketKey)} in this sale</AppText>;
   }
@@ -33,6 +35,9 @@ function HeadlinePrice({ headline }) {
         <Figure value={formatUsd(bucket.weightedAvg)} unit={`/cwt · ${formatBucketLabel(bucket)}`} />
         <HeadlineChange headline={headline} isInline={isLargeText} />
       </Row>
+      {sale === latestSale ? null : (
+        <WarningText>Price from {formatSalePeriod(sale, today)}. None in the latest sale.</WarningText>
+      )}
       {isThin ? <WarningText>{formatThinWarning(bucket)}</WarningText> : null}
     </>
   );
@@ -43,6 +48,7 @@ export default function AuctionCard({ auction, reportStates, myCalves }) {
   const isLargeText = useIsLargeText();
   const today = useToday();
   const currentTime = useCurrentTime();
+  const [latestSale] = auction.sales;
   const headline = getHeadline(auction, myCalves);
   const failedReport = findFailedReport(auction, reportStates);
 
@@ -53,17 +59,17 @@ export default function AuctionCard({ auction, reportStates, myCalves }) {
         <View style={styles.text}>
           <AppText variant="title">{auction.name}</AppText>
           <AppText variant="caption">
-            {headline ? formatSaleSummary(auction, headline.sale, today) : 'No recent sale'}
+            {headline ? formatSaleSummary(auction, latestSale, today) : 'No recent sale'}
           </AppText>
           {headline ? (
             <AppText variant="caption">
-              updated {formatElapsedTime(getSaleCheckTime(headline.sale, reportStates), currentTime)}
+              updated {formatElapsedTime(getSaleCheckTime(latestSale, reportStates), currentTime)}
             </AppText>
           ) : null}
         </View>
         <Icon name="chevron-forward" size={18} />
       </Row>
-      {headline ? <HeadlinePrice headline={headline} /> : null}
+      {headline ? <HeadlinePrice headline={headline} latestSale={latestSale} /> : null}
       {failedReport ? (
         <WarningText>{failedReport.day} report unavailable. A newer sale may be missing.</WarningText>
       ) : null}
