@@ -57,3 +57,9 @@ export function getHeadline({ sales }, myCalves) {
     change: previous && roundTo(bucket.weightedAvg - previous.bucket.weightedAvg, 2),
   };
 }
+
+/** Returns the class that `sale` opens on: that of `myCalves` when the sale has it, else that of its headline. */
+export function getInitialClass(sale, myCalves) {
+  const hasMyClass = sale.buckets.some((bucket) => bucket.class === myCalves?.sex);
+  return hasMyClass ? myCalves.sex : selectDefaultBucketKey(sale).class;
+}

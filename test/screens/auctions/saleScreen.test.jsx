@@ -21,9 +21,9 @@ const REPORT = {
 };
 const startServer = setUpLoopbackServers();
 
-async function openSale(options) {
+async function openSale({ report = REPORT, ...options } = {}) {
   const platform = createFakePlatform();
-  serveAuctionReport(platform.network, REPORT);
+  serveAuctionReport(platform.network, report);
   await renderApp({ platform, ...options });
   await pressButton(AUCTION_CARD);
   return platform;
@@ -64,10 +64,27 @@ test('a correction replaces the comments on the open screen', async () => {
   expect(await screen.findByText('Calves sold higher.')).toBeOnTheScreen();
 });
 
-test('a class without lots shows the empty state', async () => {
+test('a class without lots is named in the empty state', async () => {
   await openSale();
   await pressControl('tab', 'Cows');
-  expect(screen.getByText('No sale reported for this date.')).toBeOnTheScreen();
+  expect(screen.getByText('No cows in this sale')).toBeOnTheScreen();
+});
+
+test('a report without cattle is a date with no sale', async () => {
+  await openSale({ report: { ...REPORT, tables: [], receipts: { 'Feeder Cattle': 0 } } });
+  expect(await screen.findByText('No sale reported for this date.')).toBeOnTheScreen();
+});
+
+test('a sale without feeder cattle opens on the class of its headline', async () => {
+  const tables = [
+    buildTable([{ head: 30, weightLb: 1300, price: 150 }], {
+      section: 'SLAUGHTER CATTLE',
+      className: 'COWS',
+      grade: 'Boner 80-85%',
+    }),
+  ];
+  await openSale({ report: { ...REPORT, tables } });
+  expect(await screen.findByRole('tab', { name: 'Cows', selected: true })).toBeOnTheScreen();
 });
 
 test('feeder and slaughter bulls are shown apart', async () => {

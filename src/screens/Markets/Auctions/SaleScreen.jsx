@@ -3,6 +3,7 @@ import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import SourceState from '../../../components/SourceState';
 import { CATTLE_CLASS_NAMES } from '../../../constants/auctions';
+import { getInitialClass } from '../../../domain/auctions/headline';
 import { listMissingSales, sortSales } from '../../../domain/auctions/sales';
 import { useAuctions } from '../../../hooks/useAuctions';
 import { useArchivedSales, useSaleDownload } from '../../../hooks/useSaleArchive';
@@ -27,20 +28,21 @@ export default function SaleScreen({ route }) {
   const { myCalves } = useSettings().settings;
   const auctions = useAuctions();
   const [selection, setSelection] = useState({ auctionId: route.params.auctionId });
-  const [cattleClass, setCattleClass] = useState(myCalves?.sex ?? 'steer');
+  const [selectedClass, setSelectedClass] = useState(null);
   const [auction] = useSaleHistory([auctions.find(({ id }) => id === selection.auctionId) ?? auctions[0]]);
   const archive = useArchivedSales(auction);
   const listedSales = sortSales([...auction.sales, ...listMissingSales(archive.sales, auction.sales)]);
   const selectedSale = listedSales.find(({ id }) => id === selection.saleId) ?? auction.sales[0];
 
   function renderSale(sale) {
+    const cattleClass = selectedClass ?? getInitialClass(sale, myCalves);
     return (
       <>
         <SegmentedControl
           label="Class"
           options={CLASS_OPTIONS}
           value={cattleClass}
-          onChange={setCattleClass}
+          onChange={setSelectedClass}
         />
         <SaleResults
           key={sale.id}
