@@ -24,7 +24,7 @@ const FAILURES = {
   },
 };
 
-function FailureCard({ title, failure, isTile, children }) {
+function FailureCard({ title, failure, isTile, footer, children }) {
   const isStacked = useIsLargeText() || isTile;
   return (
     <Card isTile={isTile}>
@@ -38,15 +38,17 @@ function FailureCard({ title, failure, isTile, children }) {
         </View>
         {children}
       </Row>
+      {footer}
     </Card>
   );
 }
 
 /**
  * Renders `children(data)` for a source from `useRemoteData`, or its loading, empty or unavailable state.
- * `layout` is the space that it fills: 'card', 'tile' (half width) or 'screen'.
+ * `layout` is the space that it fills: 'card', 'tile' (half width) or 'screen'. `failureFooter` ends
+ * the failure card.
  */
-export default function SourceState({ source, title, layout = 'card', children }) {
+export default function SourceState({ source, title, layout = 'card', failureFooter, children }) {
   const { data, status, isFetching, refresh } = source;
   if (data !== null && status !== 'unavailable') return children(data);
 
@@ -77,7 +79,7 @@ export default function SourceState({ source, title, layout = 'card', children }
     );
   }
   return (
-    <FailureCard title={title} failure={failure} isTile={isTile}>
+    <FailureCard title={title} failure={failure} isTile={isTile} footer={failureFooter}>
       {retryButton}
     </FailureCard>
   );

@@ -174,3 +174,14 @@ test('a price from earlier in the week names its sale', async () => {
   await pullToRefresh();
   expect(await screen.findByText('Price from Mon, Oct 19. None in the latest sale.')).toBeOnTheScreen();
 });
+
+test('an unreadable auction leads to its saved sales', async () => {
+  const platform = createPlatformWithSale();
+  await renderApp({ platform });
+  await screen.findByText('$400.00');
+  platform.network.addEndpoint({ pattern: /177[46]/, respond: () => '<html></html>' });
+  await pullToRefresh();
+  await pressButton('Saved sales of Public Auction Yards');
+  expect(await screen.findByText('Price by weight')).toBeOnTheScreen();
+  expect(screen.getByText('Showing saved sales. A newer one may be missing.')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import SourceState from '../../../components/SourceState';
@@ -75,8 +76,14 @@ export default function SaleScreen({ route }) {
         archive={archive}
         onChange={setSelection}
       />
-      {/* A sale that the user picked stays readable when the latest report is not. */}
-      {selection.saleId ? (
+      {selectedSale && auction.source.status === 'unavailable' ? (
+        <Notice
+          tone="warning"
+          message="Source unavailable"
+          detail="Showing saved sales. A newer one may be missing."
+        />
+      ) : null}
+      {selectedSale ? (
         renderSelection()
       ) : (
         <SourceState source={auction.source} title={auction.name} layout="screen">
