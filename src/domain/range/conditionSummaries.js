@@ -79,16 +79,17 @@ function summarizePrecipitation({ value, asOf, totalIn, normalIn, months }, toda
 }
 
 function summarizeForage(
-  { value, asOf, year, poundsPerAcre, lowerYearCount, baselineYearCount, years },
+  { value, asOf, year, poundsPerAcre, lowerYearCount, baselineYearCount, years, totals },
   today,
 ) {
+  const gapText = totals.includes(null) ? ' Weeks that the satellite missed are left out of every year.' : '';
   return {
     ...describeLevel('forage', classifyPercentile(value)),
     figure: formatNumber(value),
     unit: 'out of 100',
     note: 'Scored by Rimrock from satellite data',
-    detail: `${formatNumber(poundsPerAcre)} lb an acre grew through ${formatDate(asOf, today)}, more than in ${lowerYearCount} of ${baselineYearCount} earlier years.`,
-    dateText: isSeasonFinished(year, today) ? `${year} season` : formatDate(asOf, today),
+    detail: `${formatNumber(poundsPerAcre)} lb an acre grew through ${formatDate(asOf, today)}, more than in ${lowerYearCount} of ${baselineYearCount} earlier years.${gapText}`,
+    dateText: isSeasonFinished({ year, asOf }) ? `${year} season` : formatDate(asOf, today),
     trend: years.map((record) => record.poundsPerAcre),
   };
 }

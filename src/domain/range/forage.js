@@ -7,7 +7,10 @@ export const PERIOD_DAYS = 16;
 const PERIODS_PER_YEAR = 23;
 const FIRST_BASELINE_YEAR = 2000;
 const SEASON_START = '05-15';
-const SEASON_END = '10-31';
+// The period that ends October.
+const SEASON_END_PERIOD_INDEX = 18;
+// Fewer periods than January to early April hold too little growth to rank.
+const MIN_PERIOD_COUNT = 6;
 
 /** Returns the year to score on `today`. Growth before mid-May is too small to rank. */
 export function getForageYear(today) {
@@ -15,8 +18,8 @@ export function getForageYear(today) {
   return today.slice(5) >= SEASON_START ? year : year - 1;
 }
 
-export function isSeasonFinished(year, today) {
-  return today > `${year}-${SEASON_END}`;
+export function isSeasonFinished({ year, asOf }) {
+  return asOf >= getPeriodEndDate(year, SEASON_END_PERIOD_INDEX);
 }
 
 export function getPeriodEndDate(year, periodIndex) {
@@ -24,28 +27,37 @@ export function getPeriodEndDate(year, periodIndex) {
   return addDaysToDate(`${year}-01-01`, (periodIndex + 1) * PERIOD_DAYS - 1);
 }
 
-/** Returns each year's running totals, which stop before its first missing period. */
-function buildSeasons(periods) {
-  return groups(periods, (period) => period.year)
-    .map(([year, yearPeriods]) => {
-      const leadingPeriods = yearPeriods.filter((period, index) => period.periodIndex === index);
-      const totals = [...cumsum(leadingPeriods, (period) => period.poundsPerAcre)];
-      return { year, asOf: leadingPeriods.at(-1)?.date, totals };
-    })
-    .filter((season) => season.totals.length > 0);
+/** Returns a complete year's running totals without the periods at `excludedIndexes`. */
+function buildBaselineSeason([year, yearPeriods], excludedIndexes) {
+  const getGrowth = (period) => (excludedIndexes.includes(period.periodIndex) ? 0 : period.poundsPerAcre);
+  return { year, totals: [...cumsum(yearPeriods, getGrowth)] };
+}
+
+/** Returns the scored year's running totals through its last period, with null for a missing one. */
+function buildScoredSeason([year, yearPeriods]) {
+  const { date, periodIndex: lastIndex } = yearPeriods.at(-1);
+  const totals = Array(lastIndex + 1).fill(null);
+  cumsum(yearPeriods, (period) => period.poundsPerAcre).forEach((total, index) => {
+    totals[yearPeriods[index].periodIndex] = total;
+  });
+  return { year, asOf: date, totals };
 }
 
 /**
  * Scores the latest season up to `maxYear`. `value` is the percentage of the other complete years since 2000
- * that had grown less by the same period. `periods` must be in ascending order. Returns null without such years.
+ * that grew less in the same periods. `periods` must be in ascending order. Returns null without such years.
  */
 export function buildForageCondition(periods, maxYear) {
-  const seasons = buildSeasons(periods).filter(({ year }) => year >= FIRST_BASELINE_YEAR && year <= maxYear);
-  const season = seasons.at(-1);
-  const baselineSeasons = seasons.slice(0, -1).filter(({ totals }) => totals.length === PERIODS_PER_YEAR);
-  if (baselineSeasons.length === 0) return null;
+  const yearGroups = groups(periods, (period) => period.year).filter(
+    ([year, { length }]) => year >= FIRST_BASELINE_YEAR && year <= maxYear && length >= MIN_PERIOD_COUNT,
+  );
+  const baselineGroups = yearGroups.slice(0, -1).filter(([, { length }]) => length === PERIODS_PER_YEAR);
+  if (baselineGroups.length === 0) return null;
 
+  const season = buildScoredSeason(yearGroups.at(-1));
   const lastIndex = season.totals.length - 1;
+  const missingIndexes = range(lastIndex).filter((index) => season.totals[index] === null);
+  const baselineSeasons = baselineGroups.map((group) => buildBaselineSeason(group, missingIndexes));
   const poundsPerAcre = season.totals[lastIndex];
   const lowerYearCount = baselineSeasons.filter(({ totals }) => totals[lastIndex] < poundsPerAcre).length;
   return {
@@ -57,7 +69,7 @@ export function buildForageCondition(periods, maxYear) {
     poundsPerAcre: roundTo(poundsPerAcre, 2),
     lowerYearCount,
     baselineYearCount: baselineSeasons.length,
-    totals: season.totals.map(Math.round),
+    totals: season.totals.map((total) => total && Math.round(total)),
     medianTotals: range(PERIODS_PER_YEAR).map((index) =>
       Math.round(median(baselineSeasons, ({ totals }) => totals[index])),
     ),
