@@ -43,6 +43,14 @@ describe('the cattle futures resource', () => {
     expect((await refreshData()).quotes[0].quoteTime).toBe('2026-10-20');
   });
 
+  test('reads the archive before when older quotes are stored', async () => {
+    const { refreshData, clock, setResponse } = createSignalHarness('cattleFutures');
+    await refreshData();
+    clock.advanceTime(7 * DAY_MS);
+    setResponse(/20261028\.zip/, NO_CATTLE_ARCHIVE);
+    expect((await refreshData()).quotes[0].quoteTime).toBe('2026-10-27');
+  });
+
   test('stops after three archives without cattle rows', async () => {
     const { refreshData, setResponse, listRequestUrls } = createSignalHarness('cattleFutures');
     setResponse(/\.zip/, NO_CATTLE_ARCHIVE);

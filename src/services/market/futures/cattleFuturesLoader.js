@@ -34,7 +34,7 @@ async function fetchReport({ httpClient }, archiveName) {
 
 /**
  * Downloads each archive once: the data keeps the newest `archiveName` that was read. When that archive has no
- * cattle rows the stored quotes remain, and with none stored the earlier archives are tried.
+ * cattle rows the earlier unread archives are tried, and when they have none either the stored quotes remain.
  */
 export async function loadCattleFutures(dependencies, previousData) {
   const archiveNames = await listArchiveNames(dependencies);
@@ -44,8 +44,9 @@ export async function loadCattleFutures(dependencies, previousData) {
 
   let futures = previousData ?? EMPTY_FUTURES;
   for (const name of unreadNames.slice(0, MAX_ARCHIVE_ATTEMPTS)) {
-    futures = mergeFuturesReport(futures, await fetchReport(dependencies, name));
-    if (futures.quotes.length > 0) break;
+    const report = await fetchReport(dependencies, name);
+    futures = mergeFuturesReport(futures, report);
+    if (report.quotes.length > 0) break;
   }
   return { ...futures, archiveName: unreadNames[0] };
 }
