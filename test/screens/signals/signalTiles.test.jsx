@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '../../../src/constants/durations';
 import { createFakePlatform } from '../../fakes/fakePlatform';
+import { buildLrpArchive, buildLrpRateText, FED_STEERS } from '../../fixtures/lrpFiles';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pullToRefresh } from '../../support/userActions';
 
 // Text that appears on Markets home only when the source has loaded.
 const CARD_TEXT_BY_SOURCE = {
@@ -49,4 +51,16 @@ test('a report with no results reads "No trade reported"', async () => {
   platform.network.addEndpoint({ pattern: /2477/, respond: () => '"No Results Found. "' });
   await renderApp({ platform });
   expect(await screen.findByText('No trade reported')).toBeOnTheScreen();
+});
+
+test('Live and Feeder quotes from different days are dated apart', async () => {
+  const { platform } = await renderApp();
+  await screen.findByText(CARD_TEXT_BY_SOURCE.lrp);
+  const rows = [{ ...FED_STEERS, endDate: '2027-03-18', value: 230 }];
+  const archive = buildLrpArchive(buildLrpRateText({ quoteDate: '2026-10-22', rows }));
+  platform.network.addEndpoint({ pattern: /20261022\.zip/, respond: () => archive });
+  platform.clock.advanceTime(DAY_MS);
+  await pullToRefresh();
+  expect(await screen.findByText('Live: USDA expected price, Oct 22')).toBeOnTheScreen();
+  expect(screen.getByText('Feeder: USDA expected price, Oct 21')).toBeOnTheScreen();
 });

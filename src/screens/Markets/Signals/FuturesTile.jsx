@@ -54,6 +54,16 @@ function SourceLine({ name, selection }) {
   return <AppText variant="caption">{`${name}: ${sourceLabel}, ${formatDate(quoteTime, today)}`}</AppText>;
 }
 
+function CattleSourceLines({ live, feeder }) {
+  if (live?.quote.quoteTime === feeder?.quote.quoteTime) return <SourceLine name="Cattle" selection={live} />;
+  return (
+    <>
+      <SourceLine name="Live" selection={live} />
+      <SourceLine name="Feeder" selection={feeder} />
+    </>
+  );
+}
+
 function FuturesStrip({ signals, onPress }) {
   const { cattleFutures, corn: cornFutures } = signals;
   const windowQuotes = useWindowQuotes(signals);
@@ -74,7 +84,7 @@ function FuturesStrip({ signals, onPress }) {
             {`No Live price for ${formatMonth(live.targetMonth)} yet; ${formatMonth(live.quote.contractMonth)} is the farthest.`}
           </AppText>
         ) : null}
-        <SourceLine name="Cattle" selection={live ?? feeder} />
+        <CattleSourceLines live={live} feeder={feeder} />
         <SourceLine name="Corn" selection={corn} />
       </View>
     </Card>
