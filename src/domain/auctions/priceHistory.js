@@ -1,6 +1,6 @@
 import { BUCKET_WIDTH_LB, MAX_COMPARISON_DAYS } from '../../constants/auctions';
-import { countDaysBetween, toTime } from '../../utils/dates';
 import { roundTo } from '../../utils/numbers';
+import { buildDatedPoints } from '../chartPoints';
 import { calculatePricePerHead, findBucket, isThinBucket } from './weightBuckets';
 
 /** Returns `{ saleId, saleDate, bucket }` for each of `sales` that has the bucket, in the same order. */
@@ -15,15 +15,11 @@ export function listBucketPrices(sales, bucketKey) {
  * breaks across a long gap, because no price was reported there.
  */
 export function buildPricePoints(prices) {
-  return prices
+  const records = prices
     .filter(({ saleDate }, index) => saleDate !== prices[index - 1]?.saleDate)
     .reverse()
-    .flatMap(({ saleDate, bucket }, index, orderedPrices) => {
-      const point = { x: toTime(saleDate), y: bucket.weightedAvg };
-      const previousDate = orderedPrices[index - 1]?.saleDate ?? saleDate;
-      const hasGap = countDaysBetween(previousDate, saleDate) > MAX_COMPARISON_DAYS;
-      return hasGap ? [{ x: point.x, y: null }, point] : [point];
-    });
+    .map(({ saleDate, bucket }) => ({ date: saleDate, value: bucket.weightedAvg }));
+  return buildDatedPoints(records, MAX_COMPARISON_DAYS);
 }
 
 function priceAtMidpoint(bucket) {

@@ -2,12 +2,14 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import LineChart from '../../../components/charts/LineChart';
 import { seriesColors, spacing } from '../../../constants/theme';
-import { toTime } from '../../../utils/dates';
+import { buildDatedPoints } from '../../../domain/chartPoints';
 import { formatDate, formatDateAs } from '../../../utils/formatDates';
 import { formatUsd } from '../../../utils/formatNumbers';
 import { formatOptionalPrice, formatUsdTick } from './signalText';
 
 const MAX_SHORT_RECORD_COUNT = 26;
+// Reports come at least weekly, so a longer gap than a week and a holiday means that some are missing.
+const MAX_GAP_DAYS = 10;
 
 /** Charts dated `records`, with one line for each `{ label, field }` of `lines`. */
 export default function ReportHistoryChart({ title, records, dateField, lines }) {
@@ -17,7 +19,10 @@ export default function ReportHistoryChart({ title, records, dateField, lines })
     label,
     color: seriesColors[index],
     hasMarkers: isShort,
-    points: records.map((record) => ({ x: toTime(record[dateField]), y: record[field] })),
+    points: buildDatedPoints(
+      records.map((record) => ({ date: record[dateField], value: record[field] })),
+      MAX_GAP_DAYS,
+    ),
   }));
   const describeRecord = (record) =>
     `${formatOptionalPrice(record[lines[0].field])} on ${formatDate(record[dateField])}`;
