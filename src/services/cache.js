@@ -8,6 +8,7 @@ const KEY_PREFIX = 'cache/v1/';
  * A "resource" is `{ key, maxAgeMs, load(previousData) }`. `load` requests and parses the data, and receives
  * the stored data (or null) so that it can accumulate history or skip an unchanged download. With the
  * optional `isPartial(data)`, data that lacks an essential part is stored and shown, but is never fresh.
+ * `isLocal` marks a resource whose `load` sends no request.
  */
 export function createCache({ storage, clock }) {
   const enqueue = pLimit(1);

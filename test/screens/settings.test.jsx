@@ -124,6 +124,14 @@ describe('Refresh data', () => {
     expect(await screen.findByText(/^Could not save the latest data/)).toBeOnTheScreen();
   });
 
+  test('says that no source answered in a county with no snow station or gauge', async () => {
+    const platform = createFakePlatform();
+    platform.network.setOnline(false);
+    const carterCounty = '30011';
+    await openSettings(/Refresh data/, { platform, settings: { county: carterCounty } });
+    expect(await screen.findByText(/^No source answered/)).toBeOnTheScreen();
+  });
+
   test('counts the sources that failed', async () => {
     const platform = createFakePlatform();
     platform.network.setMode('cutout', 'refusing');

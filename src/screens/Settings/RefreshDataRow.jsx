@@ -28,7 +28,7 @@ export default function RefreshDataRow() {
 
   async function refreshAll() {
     setFailureMessage(null);
-    const resources = listResources(settings);
+    const resources = listResources(settings).filter((resource) => !resource.isLocal);
     const failureCount = await refreshResources(resources);
     const isSaved = await cache.savePendingEntries();
     const message = isSaved ? describeFailure(failureCount, resources.length) : STORAGE_FAILURE_MESSAGE;

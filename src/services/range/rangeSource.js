@@ -4,24 +4,25 @@ import { toDateString } from '../../utils/dates';
 import { loadDrought } from './droughtLoader';
 import { loadForage } from './forageLoader';
 import { loadPrecipitation } from './precipitationLoader';
-import { loadSnowpack } from './snowpackLoader';
-import { loadStreamflow } from './streamflowLoader';
+import { hasSnowStation, loadSnowpack } from './snowpackLoader';
+import { hasGauge, loadStreamflow } from './streamflowLoader';
 
 const LOADERS_BY_METRIC = {
   drought: { loadCondition: loadDrought, maxAgeMs: 12 * HOUR_MS },
-  snowpack: { loadCondition: loadSnowpack, maxAgeMs: 6 * HOUR_MS },
+  snowpack: { loadCondition: loadSnowpack, maxAgeMs: 6 * HOUR_MS, isMeasured: hasSnowStation },
   wyPrecip: { loadCondition: loadPrecipitation, maxAgeMs: DAY_MS },
   forage: { loadCondition: loadForage, maxAgeMs: 7 * DAY_MS },
-  streamflow: { loadCondition: loadStreamflow, maxAgeMs: 12 * HOUR_MS },
+  streamflow: { loadCondition: loadStreamflow, maxAgeMs: 12 * HOUR_MS, isMeasured: hasGauge },
 };
 
 /** The data of each resource is a condition: `{ metric, value, asOf, source }` and the metric's own history. */
 export function createRangeSource({ httpClient, clock }) {
   function getConditionResource(fips, metric) {
-    const { loadCondition, maxAgeMs } = LOADERS_BY_METRIC[metric];
+    const { loadCondition, maxAgeMs, isMeasured = () => true } = LOADERS_BY_METRIC[metric];
     return {
       key: `range/${fips}/${metric}`,
       maxAgeMs,
+      isLocal: !isMeasured(fips),
       load: (previousData) =>
         loadCondition({ httpClient, fips, today: toDateString(clock.now()), previousData }),
     };

@@ -18,6 +18,10 @@ const DATA_URL = 'https://wcc.sc.egov.usda.gov/awdbRestApi/services/v1/data';
 // The newest stored days are requested again, because NRCS corrects recent readings.
 const OVERLAP_DAYS = 14;
 
+export function hasSnowStation(fips) {
+  return SNOW_STATIONS.some((station) => station.county === fips);
+}
+
 /** Each station has its own request, because one bad station fails a whole batch. */
 async function requestReadings(httpClient, triplet, query) {
   const url = `${DATA_URL}?stationTriplets=${triplet}&elements=WTEQ&duration=DAILY&${query}`;

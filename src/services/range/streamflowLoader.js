@@ -21,6 +21,10 @@ const MAX_SILENT_DAYS = 365;
 const MAX_CANDIDATE_COUNT = 5;
 const MAX_PAGE_COUNT = 5;
 
+export function hasGauge(fips) {
+  return !COUNTIES_WITHOUT_GAUGE.includes(fips);
+}
+
 async function requestItems(httpClient, collection, query, parsePage) {
   const items = [];
   let url = `${COLLECTIONS_URL}${collection}/items?f=json&skipGeometry=true&limit=1000&${query}`;
@@ -36,7 +40,7 @@ async function requestItems(httpClient, collection, query, parsePage) {
 }
 
 async function findGauges(httpClient, fips, today) {
-  if (COUNTIES_WITHOUT_GAUGE.includes(fips)) return [];
+  if (!hasGauge(fips)) return [];
   const latestQuery = `state_code=30&county_code=${fips.slice(2)}&${DAILY_DISCHARGE_QUERY}&properties=monitoring_location_id,time`;
   const latestReadings = await requestItems(httpClient, 'latest-daily', latestQuery, parseFlowReadings);
   const earliestDate = addDaysToDate(today, -MAX_SILENT_DAYS);
