@@ -13,11 +13,13 @@ export default function OfflineBanner({ sources }) {
   if (fetchTimes.length === 0) return null;
 
   const oldestDate = toDateString(Math.min(...fetchTimes));
+  const hasCurrentSource = sources.some((source) => source.status === 'ready' && !source.isFetching);
   return (
     <Notice
       tone="warning"
       icon="cloud-offline"
       message={`Offline — showing data from ${formatDate(oldestDate, today)}`}
+      detail={hasCurrentSource ? 'Only some sources are out of reach. The others are current.' : null}
       style={styles.banner}
     />
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../../src/constants/durations';
 import { createFakePlatform } from '../../fakes/fakePlatform';
 import { buildLrpArchive, buildLrpRateText, FED_STEERS } from '../../fixtures/lrpFiles';
@@ -63,4 +63,26 @@ test('Live and Feeder quotes from different days are dated apart', async () => {
   await pullToRefresh();
   expect(await screen.findByText('Live: USDA expected price, Oct 22')).toBeOnTheScreen();
   expect(screen.getByText('Feeder: USDA expected price, Oct 21')).toBeOnTheScreen();
+});
+
+describe('the offline banner', () => {
+  const DETAIL = 'Only some sources are out of reach. The others are current.';
+
+  async function refreshAfter(changeNetwork) {
+    const { platform } = await renderApp();
+    await screen.findByText(CARD_TEXT_BY_SOURCE.cutout);
+    await act(async () => changeNetwork(platform.network));
+    await pullToRefresh();
+    await screen.findByText(/^Offline — showing data from/);
+  }
+
+  test('says that the others are current when one source is blocked', async () => {
+    await refreshAfter((network) => network.setMode('cutout', 'refusing'));
+    expect(await screen.findByText(DETAIL)).toBeOnTheScreen();
+  });
+
+  test('calls nothing current with no signal', async () => {
+    await refreshAfter((network) => network.setOnline(false));
+    expect(screen.queryByText(DETAIL)).toBeNull();
+  });
 });
