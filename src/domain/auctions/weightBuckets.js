@@ -4,12 +4,21 @@ import { roundTo } from '../../utils/numbers';
 
 // A "bucket key" is the `{ category, class, bucketLowLb }` that identifies a bucket within a sale.
 
+const BUCKET_END_LB = 15;
+
 function getBucketLowLb(weightLb) {
   return Math.floor(weightLb / BUCKET_WIDTH_LB) * BUCKET_WIDTH_LB;
 }
 
 export function getFeederBucketKey(cattleClass, weightLb) {
   return { category: 'feeder', class: cattleClass, bucketLowLb: getBucketLowLb(weightLb) };
+}
+
+/** Returns 'light' or 'heavy' when `weightLb` is at that end of its bucket, and null in the middle. */
+export function getBucketEnd(weightLb) {
+  const offsetLb = weightLb - getBucketLowLb(weightLb);
+  if (offsetLb < BUCKET_END_LB) return 'light';
+  return offsetLb >= BUCKET_WIDTH_LB - BUCKET_END_LB ? 'heavy' : null;
 }
 
 function getLotBucketKey(lot) {

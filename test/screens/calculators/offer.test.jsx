@@ -68,3 +68,12 @@ describe('opening the break-even', () => {
     expect(services.settingsStore.getSnapshot()).toMatchObject(settings);
   });
 });
+
+test.each([
+  [588, 'This is the heavy end of 550–599 lb, which brings less a pound, so the barn figure runs high.'],
+  [555, 'This is the light end of 550–599 lb, which brings more a pound, so the barn figure runs low.'],
+])('a pay weight of %i lb says which way its bucket tilts the comparison', async (weightLb, expectedText) => {
+  const offerInputs = { ...OFFER_INPUTS, scaleWeightLb: String(weightLb), shrinkPct: '0' };
+  await openOffer({ isOnline: true, settings: { offerInputs } });
+  expect(await screen.findByText(expectedText, { exact: false })).toBeOnTheScreen();
+});

@@ -6,7 +6,7 @@ import {
   calculateValueOfGain,
   listBucketPrices,
 } from '../../../src/domain/auctions/priceHistory';
-import { buildWeightBuckets } from '../../../src/domain/auctions/weightBuckets';
+import { buildWeightBuckets, getBucketEnd } from '../../../src/domain/auctions/weightBuckets';
 import { buildBucket, buildSale } from '../../fixtures/auctionSales';
 
 const MY_CALVES = { sex: 'steer', weightLb: 575, headCount: 120 };
@@ -34,6 +34,15 @@ describe('buildWeightBuckets', () => {
     const buckets = buildWeightBuckets([buildLot(1, 550, 300), buildLot(1, 549, 300)]);
     expect(buckets.map(({ bucketLowLb }) => bucketLowLb)).toEqual([500, 550]);
   });
+});
+
+test.each([
+  [564, 'light'],
+  [565, null],
+  [584, null],
+  [585, 'heavy'],
+])('%i lb is at the bucket end %s', (weightLb, expected) => {
+  expect(getBucketEnd(weightLb)).toBe(expected);
 });
 
 describe('getHeadline', () => {

@@ -46,7 +46,12 @@ function OfferResults({ inputs, offer, calves, barnPrice, comparison, onOpenBrea
     <>
       <OfferBreakdown inputs={inputs} offer={offer} />
       <BarnPriceCard calves={calves} price={barnPrice}>
-        <OfferComparison offer={offer} headCount={inputs.headCount} comparison={comparison} />
+        <OfferComparison
+          offer={offer}
+          headCount={inputs.headCount}
+          bucket={barnPrice?.bucket}
+          comparison={comparison}
+        />
       </BarnPriceCard>
       <Button
         label="What can a feedlot pay?"
