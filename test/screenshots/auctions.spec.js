@@ -57,6 +57,18 @@ test('home while offline', async ({ page }) => {
   await saveScreenshot(page, 'auctions-home-offline', /Offline — showing data/);
 });
 
+test('home with one blocked barn', async ({ page }) => {
+  await openMarketsWithPreviousSale(page, { auctionB: 'refusing' });
+  await saveScreenshot(page, 'auctions-home-blocked', /The others are current/);
+});
+
+test('saved sales of an unreadable barn', async ({ page }) => {
+  await openMarketsWithPreviousSale(page, { auctionA: 'malformed' });
+  await saveScreenshot(page, 'auctions-home-saved-sales', 'Saved sales');
+  await clickButton(page, /^Saved sales/);
+  await saveScreenshot(page, 'auctions-sale-saved', /Showing saved sales/);
+});
+
 test('home without data', async ({ page }) => {
   await openApp(page, { seed: 'empty', offline: true });
   await saveScreenshot(page, 'auctions-home-first-launch', 'Nothing saved yet');
