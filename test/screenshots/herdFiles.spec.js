@@ -70,6 +70,25 @@ test('import', async ({ page }) => {
   await saveScreenshot(page, 'files-import-column-sheet', '701, 702');
 });
 
+test('import of dam links', async ({ page }) => {
+  const calves = { name: 'calves.csv', content: 'Tag,Sex,Dam\nF01,B,C1\nF02,H,C2' };
+  const cows = { name: 'cows.csv', content: 'Tag,Sex\nC1,cow\nC2,cow' };
+  await openSettingsRow(page, 'Import a spreadsheet');
+  await chooseFile(page, 'Choose a CSV file', calves);
+  await clickButton(page, 'Add 2 animals');
+  await chooseFile(page, 'Import another file', cows);
+  await clickButton(page, 'Add 2 animals');
+  await chooseFile(page, 'Import another file', calves);
+  await saveScreenshot(page, 'files-import-links', 'Dam found');
+  await clickButton(page, 'Link 2 animals');
+  await saveScreenshot(page, 'files-import-linked', 'Linked 2 animals');
+  await chooseFile(page, 'Import another file', {
+    name: 'old cows.csv',
+    content: 'Tag,Sex,DOB,Sold,Active\nC1,cow,,10/1/25,\nC3,cow,41519,,\nC4,cow,,,No',
+  });
+  await saveScreenshot(page, 'files-import-questions', 'Questions about this file');
+});
+
 test('export', async ({ page }) => {
   await openSettingsRow(page, 'Export as CSV');
   await saveScreenshot(page, 'files-export', 'Share a spreadsheet');
