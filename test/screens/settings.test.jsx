@@ -9,6 +9,7 @@ import {
   pressControl,
   pressDialogButton,
   selectOption,
+  startDataRefresh,
 } from '../support/userActions';
 
 async function openSettings(rowName, options) {
@@ -111,8 +112,14 @@ test('lists no forecast publication in a build without a feed', async () => {
 });
 
 describe('Refresh data', () => {
+  async function refreshData(options) {
+    const context = await openSettings(null, options);
+    await startDataRefresh();
+    return context;
+  }
+
   test('stores the ranch forecast for use offline', async () => {
-    const { platform } = await openSettings(/Refresh data/, { settings: SAMPLE_SETTINGS });
+    const { platform } = await refreshData({ settings: SAMPLE_SETTINGS });
     await screen.findByText('Everything refreshed just now');
 
     await restartApp(platform, { tab: 'Weather', prepare: () => platform.network.setOnline(false) });
@@ -120,7 +127,7 @@ describe('Refresh data', () => {
   });
 
   test('says when a full phone saved nothing', async () => {
-    await openSettings(/Refresh data/, { prepare: ({ storage }) => storage.failWritesAfter(0) });
+    await refreshData({ prepare: ({ storage }) => storage.failWritesAfter(0) });
     expect(await screen.findByText(/^Could not save the latest data/)).toBeOnTheScreen();
   });
 
@@ -128,14 +135,14 @@ describe('Refresh data', () => {
     const platform = createFakePlatform();
     platform.network.setOnline(false);
     const carterCounty = '30011';
-    await openSettings(/Refresh data/, { platform, settings: { county: carterCounty } });
+    await refreshData({ platform, settings: { county: carterCounty } });
     expect(await screen.findByText(/^No source answered/)).toBeOnTheScreen();
   });
 
   test('counts the sources that failed', async () => {
     const platform = createFakePlatform();
     platform.network.setMode('cutout', 'refusing');
-    await openSettings(/Refresh data/, { platform });
+    await refreshData({ platform });
     expect(await screen.findByText(/^1 of \d+ sources did not update/)).toBeOnTheScreen();
   });
 });

@@ -66,3 +66,8 @@ export async function goBack() {
   ).at(-1);
   await act(async () => nativeScreen.props.onHeaderBackButtonClicked());
 }
+
+/** Presses Refresh data without an async act, which a query's notification would end while the refresh runs. */
+export async function startDataRefresh() {
+  fireEvent.press(await screen.findByRole('button', { name: /Refresh data/ }));
+}

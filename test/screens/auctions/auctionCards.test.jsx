@@ -4,7 +4,13 @@ import { HttpReply } from '../../fakes/fakeNetwork';
 import { createFakePlatform } from '../../fakes/fakePlatform';
 import { buildTable, serveAuctionReport } from '../../fixtures/auctionReport';
 import { renderApp, restartApp, resumeApp } from '../../support/renderApp';
-import { enterText, pressButton, pressControl, pullToRefresh } from '../../support/userActions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+  startDataRefresh,
+} from '../../support/userActions';
 
 const MY_CALVES = { sex: 'steer', weightLb: 575, headCount: 100 };
 
@@ -151,7 +157,7 @@ describe('when only the seasonal reports answer', () => {
   test('Refresh data counts both barns as failed', async () => {
     await renderWithSeasonalSales();
     await pressButton('Settings');
-    await pressButton(/Refresh data/);
+    await startDataRefresh();
     expect(await screen.findByText(/^2 of \d+ sources did not update/)).toBeOnTheScreen();
   });
 });
