@@ -49,6 +49,11 @@ describe('when working calves', () => {
     expect(lookUp('77', options)).toMatchObject({ tag: null, suggestions: ['77-26', '77-26B', '77'] });
   });
 
+  test('a number that fits two calves in different forms matches neither', () => {
+    const entries = createAnimalEntries([buildCalf('4-26'), buildCalf('426-26')], TEST_TODAY);
+    expect(lookUpTag(entries, '426')).toMatchObject({ match: null, suggestions: { length: 2 } });
+  });
+
   test('a cow without a calf is only suggested', () => {
     expect(lookUp('500', options)).toEqual({ tag: null, suggestions: ['500'], isUnknown: false });
   });

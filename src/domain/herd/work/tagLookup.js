@@ -3,25 +3,21 @@ import { getTagKey } from '../tags';
 const MAX_SUGGESTION_COUNT = 8;
 const SEPARATOR_PATTERN = /[-\s/.]/g;
 
-/** The forms in which "412-27" may be typed, strictest first. A number pad has no separators. */
-const TAG_FORMS = [
-  (tagKey) => tagKey,
-  (tagKey) => tagKey.replace(SEPARATOR_PATTERN, ''),
-  (tagKey) => tagKey.split(SEPARATOR_PATTERN)[0],
-];
+/** Returns the short forms of a tag: "41227" and "412" for "412-27". A number pad has no separators. */
+function listShortForms(tagKey) {
+  return [tagKey.replace(SEPARATOR_PATTERN, ''), tagKey.split(SEPARATOR_PATTERN)[0]];
+}
 
 /** Returns the first number in `tagKey`: 41 for "b41", "041" and "41-27". NaN without one. */
 function getTagNumber(tagKey) {
   return Number(/\d+/.exec(tagKey)?.[0]);
 }
 
-/** Returns the entries that equal `textKey` in the strictest form that any of them does. */
+/** Returns the entry whose tag is `textKey`, or else all that have it as a short form. */
 function findClosestEntries(entries, textKey) {
-  for (const toForm of TAG_FORMS) {
-    const matches = entries.filter(({ tagKey }) => toForm(tagKey) === textKey);
-    if (matches.length > 0) return matches;
-  }
-  return [];
+  const exactMatches = entries.filter(({ tagKey }) => tagKey === textKey);
+  if (exactMatches.length > 0) return exactMatches;
+  return entries.filter(({ tagKey }) => listShortForms(tagKey).includes(textKey));
 }
 
 /**
