@@ -1,4 +1,4 @@
-import { updateAnimal } from '../../../src/domain/herd/animalChanges';
+import { markAnimals, updateAnimal } from '../../../src/domain/herd/animalChanges';
 import {
   addAndTreatInChute,
   countChuteAnimals,
@@ -88,6 +88,13 @@ describe('undo', () => {
     records.apply(treatInChute, { animalId: 'id-2' });
     records.apply(undoInChute, CALF.id);
     expect(records.context.metadata.chuteSession.animalIds).toEqual(['id-2']);
+  });
+
+  test('is refused for an animal that has been sold', () => {
+    const records = startWithTreatedCalf();
+    const animalIds = [CALF.id];
+    records.apply(markAnimals, { animalIds, status: 'sold', date: TEST_TODAY, confirmedIds: animalIds });
+    expect(() => records.apply(undoInChute, CALF.id)).toThrow('1 is marked sold');
   });
 
   test('deletes an animal that was added at the chute', () => {

@@ -7,6 +7,7 @@
 import { UserFacingError } from '../../errors';
 import { addAnimals, deleteAnimal } from '../animalChanges';
 import { applyChange, getAnimal } from '../changes';
+import { isActive } from '../records';
 import { findSameDayTreatment, treatGroup, undoGroupTreatment } from './groupTreatment';
 
 // The manifest is rewritten at every commit, so the undo history is bounded.
@@ -98,6 +99,11 @@ export function undoInChute(herd, animalId, context) {
   if (!receipt) throw new UserFacingError('That has already been undone.');
 
   const animal = herd.get(animalId);
+  if (animal && !isActive(animal)) {
+    throw new UserFacingError(
+      `${animal.tag} is marked ${animal.status}, so this cannot be undone. Return it to the herd first.`,
+    );
+  }
   const shouldDelete = receipt.isNewAnimal && animal && isUnchangedSinceAdded(animal, receipt);
   const idIndex = session.animalIds.lastIndexOf(animalId);
   return {
