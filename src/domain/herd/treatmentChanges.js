@@ -20,13 +20,18 @@ function buildTreatmentFields(input) {
   };
 }
 
-/** Appends each of the `treatments`, as cast by `createTreatmentSchema`, to each animal of `animalIds`. */
-export function addTreatments(herd, { animalIds, treatments }, context) {
+/**
+ * Appends the `treatments`, as cast by `createTreatmentSchema`, to each animal of `animalIds`, except where
+ * `isSkipped(animal, treatment)` is true.
+ */
+export function addTreatments(herd, { animalIds, treatments, isSkipped = () => false }, context) {
   const treatmentFields = treatments.map(buildTreatmentFields);
   const changedAnimals = animalIds.map((animalId) => {
     const animal = getAnimal(herd, animalId);
     treatments.forEach(({ date }) => assertDateInHerd(animal, date));
-    const newTreatments = treatmentFields.map((fields) => ({ id: context.createId(), animalId, ...fields }));
+    const newTreatments = treatmentFields
+      .filter((fields) => !isSkipped(animal, fields))
+      .map((fields) => ({ id: context.createId(), animalId, ...fields }));
     return reviseAnimal(animal, { treatments: [...animal.treatments, ...newTreatments] }, context);
   });
   return { changedAnimals };

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { isActive } from '../../domain/herd/records';
 import {
   addAndTreatInChute,
-  getRepeatWarning,
+  checkRepeat,
   isExpectedInChute,
   treatInChute,
   undoInChute,
@@ -23,6 +23,7 @@ export function useChuteEntry(herd, session) {
     isExpected: (candidate) => entry.isChosen || isExpectedInChute(session, candidate),
   });
   const animal = lookup.match?.animal;
+  const repeat = animal && checkRepeat(session, animal);
   const canCastrate = session.shouldCastrate && animal?.sex === 'bull';
   const shouldCastrate = canCastrate && (entry.shouldCastrate ?? lookup.match.isCalf);
 
@@ -48,7 +49,8 @@ export function useChuteEntry(herd, session) {
     text: entry.text,
     newSex: entry.newSex,
     undoneTag: entry.undoneTag,
-    repeatWarning: animal ? getRepeatWarning(session, animal) : null,
+    isRepeat: repeat?.isRepeat ?? false,
+    repeatWarning: repeat?.warning ?? null,
     canCastrate,
     shouldCastrate,
     inputRef,

@@ -81,7 +81,13 @@ test('bull calves become steers in the same pass', async () => {
 
 test('an animal that had the product that day is left out', async () => {
   await reviewCalves([buildCalf('1'), buildCalf('2', { treatments: [PRODUCTS[0]] })]);
-  expect(screen.getByRole('checkbox', { name: /Leave out 1 already treated/ })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /Skip repeats for 1 animal/ })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Treat 1 animal' })).toBeEnabled();
+});
+
+test('an animal that had one of two products that day stays in the group', async () => {
+  await renderHerd([COW, buildCalf('1', { treatments: [PRODUCTS[0]] })]);
+  await countTaps([...CHOOSE_ONE_PRODUCT, ['checkbox', /^5-way/], ...PICK_CALVES]);
   expect(screen.getByRole('button', { name: 'Treat 1 animal' })).toBeEnabled();
 });
 

@@ -53,6 +53,30 @@ test('undo skips an animal that has been deleted', () => {
   expect([...records.herd.values()]).toEqual([BULL_CALF]);
 });
 
+describe('an animal that had one of the products on that date', () => {
+  const cow = buildAnimal({ treatments: [PRODUCTS[0]] });
+  const input = { animalIds: [cow.id], products: PRODUCTS, date: TEST_TODAY };
+  const listProducts = (records) => records.herd.get(cow.id).treatments.map(({ product }) => product);
+
+  test('gets only the others', () => {
+    const records = createTestRecords([cow]);
+    records.apply(treatGroup, input);
+    expect(listProducts(records)).toEqual(['7-way', '5-way', 'Implant']);
+  });
+
+  test('gets them all when the repeat is confirmed', () => {
+    const records = createTestRecords([cow]);
+    records.apply(treatGroup, { ...input, isRepeatConfirmed: true });
+    expect(listProducts(records)).toEqual(['7-way', '7-way', '5-way', 'Implant']);
+  });
+
+  test('keeps the earlier treatment after an undo', () => {
+    const records = createTestRecords([cow]);
+    records.apply(undoGroupTreatment, records.apply(treatGroup, input).receipts);
+    expect(records.herd.get(cow.id)).toEqual(cow);
+  });
+});
+
 test('the longest withdrawal decides the group’s clear date', () => {
   expect(getGroupClearDates(PRODUCTS, TEST_TODAY)).toEqual({
     meatClearDate: '2026-12-21',

@@ -8,7 +8,7 @@ import { UserFacingError } from '../../errors';
 import { addAnimals, deleteAnimal } from '../animalChanges';
 import { applyChange, getAnimal } from '../changes';
 import { isActive } from '../records';
-import { findSameDayTreatment, treatGroup, undoGroupTreatment } from './groupTreatment';
+import { hasHadProduct, treatGroup, undoGroupTreatment } from './groupTreatment';
 
 // The manifest is rewritten at every commit, so the undo history is bounded.
 const MAX_RECEIPT_COUNT = 20;
@@ -47,20 +47,32 @@ export function isExpectedInChute({ isCalvesOnly }, { animal, isCalf }) {
   return !isCalvesOnly || isCalf || (animal.birthDate === null && animal.sex !== 'cow');
 }
 
-/** Returns why treating `animal` in `session` would be a repeat, or null. */
-export function getRepeatWarning(session, animal) {
-  if (session.animalIds.includes(animal.id)) return 'Already through the chute';
-  const treatment = findSameDayTreatment(animal, session.products, session.date);
-  return treatment ? `Already had ${treatment.product} on this date` : null;
+const joinNames = (products) => products.map(({ product }) => product).join(', ');
+
+/**
+ * Returns `{ isRepeat, warning }`. `isRepeat` means that `session` has nothing new to give `animal`, and
+ * `warning` says what it already had, or is null.
+ */
+export function checkRepeat({ animalIds, products, date }, animal) {
+  if (animalIds.includes(animal.id)) return { isRepeat: true, warning: 'Already through the chute' };
+  const givenProducts = products.filter((product) => hasHadProduct(animal, product, date));
+  if (givenProducts.length === 0) return { isRepeat: false, warning: null };
+
+  const dueProducts = products.filter((product) => !givenProducts.includes(product));
+  const warning = `Already had ${joinNames(givenProducts)} on this date`;
+  return dueProducts.length === 0
+    ? { isRepeat: true, warning }
+    : { isRepeat: false, warning: `${warning}. Gets only ${joinNames(dueProducts)}.` };
 }
 
-function recordAnimal(herd, { animalId, shouldCastrate, isNewAnimal }, context) {
+function recordAnimal(herd, { animalId, shouldCastrate, isRepeatConfirmed, isNewAnimal }, context) {
   const session = getSession(context);
   if (isChuteDateStale(session, context.today)) {
     throw new UserFacingError('The day has changed. Choose the treatment date first.');
   }
   const { products, date } = session;
-  const input = { animalIds: [animalId], products, date, castratedIds: shouldCastrate ? [animalId] : [] };
+  const castratedIds = shouldCastrate ? [animalId] : [];
+  const input = { animalIds: [animalId], products, date, castratedIds, isRepeatConfirmed };
   const { changedAnimals, receipts } = treatGroup(herd, input, context);
   return {
     changedAnimals,
@@ -74,9 +86,9 @@ function recordAnimal(herd, { animalId, shouldCastrate, isNewAnimal }, context) 
 
 /** Treats one animal in the open session. A repeat is refused without `isRepeatConfirmed`. */
 export function treatInChute(herd, { animalId, shouldCastrate, isRepeatConfirmed }, context) {
-  const repeatWarning = getRepeatWarning(getSession(context), getAnimal(herd, animalId));
-  if (repeatWarning && !isRepeatConfirmed) throw new UserFacingError(`${repeatWarning}.`);
-  return recordAnimal(herd, { animalId, shouldCastrate, isNewAnimal: false }, context);
+  const { isRepeat, warning } = checkRepeat(getSession(context), getAnimal(herd, animalId));
+  if (isRepeat && !isRepeatConfirmed) throw new UserFacingError(`${warning}.`);
+  return recordAnimal(herd, { animalId, shouldCastrate, isRepeatConfirmed, isNewAnimal: false }, context);
 }
 
 /** Adds an animal that is not in the records, and treats it in the open session. */

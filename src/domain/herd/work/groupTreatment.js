@@ -49,23 +49,26 @@ export function selectTreatableHerd(herd, date) {
   );
 }
 
-/** Returns a treatment of `animal` with one of the `products` on `date`, or undefined. */
-export function findSameDayTreatment(animal, products, date) {
-  return animal.treatments.find(
-    (treatment) => treatment.date === date && products.some((product) => isSameProduct(product, treatment)),
-  );
+export function hasHadProduct(animal, product, date) {
+  return animal.treatments.some((treatment) => treatment.date === date && isSameProduct(product, treatment));
 }
 
 /**
- * Gives all `products` to each of `animalIds` on `date`, and makes steers of the bulls in `castratedIds`.
- * The change also carries one of its `receipts` for each animal.
+ * Gives the `products` to each of `animalIds` on `date`, and makes steers of the bulls in `castratedIds`. A
+ * product that an animal already had on `date` is skipped without `isRepeatConfirmed`. The change also carries
+ * one of its `receipts` for each animal.
  */
-export function treatGroup(herd, { animalIds, products, date, castratedIds = [] }, context) {
+export function treatGroup(
+  herd,
+  { animalIds, products, date, castratedIds = [], isRepeatConfirmed },
+  context,
+) {
   const inactiveAnimal = animalIds.map((id) => getAnimal(herd, id)).find((animal) => !isActive(animal));
   if (inactiveAnimal) throw new UserFacingError(`${inactiveAnimal.tag} is marked ${inactiveAnimal.status}.`);
 
   const treatments = products.map((product) => ({ ...product, date }));
-  const { changedAnimals } = addTreatments(herd, { animalIds, treatments }, context);
+  const isSkipped = (animal, product) => !isRepeatConfirmed && hasHadProduct(animal, product, date);
+  const { changedAnimals } = addTreatments(herd, { animalIds, treatments, isSkipped }, context);
   const castratedIdSet = new Set(castratedIds);
   const isCastrated = ({ id, sex }) => sex === 'bull' && castratedIdSet.has(id);
   return {
@@ -74,7 +77,7 @@ export function treatGroup(herd, { animalIds, products, date, castratedIds = [] 
     ),
     receipts: changedAnimals.map((animal) => ({
       animalId: animal.id,
-      treatmentIds: animal.treatments.slice(-products.length).map(({ id }) => id),
+      treatmentIds: animal.treatments.slice(herd.get(animal.id).treatments.length).map(({ id }) => id),
       isCastrated: isCastrated(animal),
     })),
   };

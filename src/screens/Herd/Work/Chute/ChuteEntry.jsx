@@ -16,8 +16,8 @@ import ChuteCandidate from './ChuteCandidate';
 import ChuteHistory from './ChuteHistory';
 
 /** Returns the props of the main button. For a repeat it skips, so that a habitual tap records nothing. */
-function getMainAction({ match, repeatWarning, newSex, text, treatAnimal, clearEntry }) {
-  if (repeatWarning) return { label: 'Skip', onPress: clearEntry };
+function getMainAction({ match, isRepeat, newSex, text, treatAnimal, clearEntry }) {
+  if (isRepeat) return { label: 'Skip', onPress: clearEntry };
   if (match) return { label: `Confirm ${match.animal.tag}`, onPress: () => treatAnimal() };
   if (newSex) return { label: `Add and confirm ${text.trim()}`, onPress: () => treatAnimal() };
   return { label: 'Confirm', disabled: true };
@@ -64,7 +64,7 @@ export default function ChuteEntry({ herd, session, today }) {
       <Row align="stretch">
         {entry.repeatWarning ? (
           <Button
-            label="Treat again"
+            label={entry.isRepeat ? 'Treat again' : 'Give all'}
             variant="dangerOutline"
             isLarge
             onPress={() => entry.treatAnimal({ isRepeatConfirmed: true })}

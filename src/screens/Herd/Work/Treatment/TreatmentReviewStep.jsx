@@ -3,9 +3,9 @@ import Button from '../../../../components/Button';
 import ErrorNotice from '../../../../components/ErrorNotice';
 import CheckRow from '../../../../components/forms/CheckRow';
 import ListCard from '../../../../components/ListCard';
-import { findSameDayTreatment, treatGroup } from '../../../../domain/herd/work/groupTreatment';
+import { hasHadProduct, treatGroup } from '../../../../domain/herd/work/groupTreatment';
 import { useCommit } from '../../../../hooks/herd/useCommit';
-import { formatCount, formatNumber } from '../../../../utils/formatNumbers';
+import { formatCount } from '../../../../utils/formatNumbers';
 import HeadCountCard from '../HeadCountCard';
 import StepFrame from '../StepFrame';
 import ProductSummary from './ProductSummary';
@@ -23,18 +23,20 @@ export default function TreatmentReviewStep({
   const [shouldCastrate, setShouldCastrate] = useState(false);
   const [shouldSkipRepeats, setShouldSkipRepeats] = useState(true);
 
-  const firstTimeEntries = selectedEntries.filter(
-    ({ animal }) => !findSameDayTreatment(animal, products, date),
+  const countRepeats = ({ animal }) =>
+    products.filter((product) => hasHadProduct(animal, product, date)).length;
+  const repeatCount = selectedEntries.filter((entry) => countRepeats(entry) > 0).length;
+  const entries = selectedEntries.filter(
+    (entry) => !shouldSkipRepeats || countRepeats(entry) < products.length,
   );
-  const repeatCount = selectedEntries.length - firstTimeEntries.length;
-  const entries = shouldSkipRepeats ? firstTimeEntries : selectedEntries;
   const animals = entries.map(({ animal }) => animal);
   const bullCalves = entries.filter(({ animal, isCalf }) => isCalf && animal.sex === 'bull');
 
   function saveTreatments() {
     const animalIds = animals.map(({ id }) => id);
     const castratedIds = shouldCastrate ? bullCalves.map(({ animal }) => animal.id) : [];
-    runCommit(treatGroup, { animalIds, products, date, castratedIds }, onSaved);
+    const input = { animalIds, products, date, castratedIds, isRepeatConfirmed: !shouldSkipRepeats };
+    runCommit(treatGroup, input, onSaved);
   }
 
   const footer = (
@@ -57,8 +59,8 @@ export default function TreatmentReviewStep({
             <CheckRow
               icon="alert-circle"
               tone="warning"
-              title={`Leave out ${formatNumber(repeatCount)} already treated`}
-              subtitle="They had one of these products on this date."
+              title={`Skip repeats for ${formatCount(repeatCount, 'animal')}`}
+              subtitle="Each gets only the products it has not had on this date."
               isChecked={shouldSkipRepeats}
               onChange={setShouldSkipRepeats}
             />
