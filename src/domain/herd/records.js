@@ -44,6 +44,11 @@ export function isFemale({ sex }) {
   return sex === 'cow' || sex === 'heifer';
 }
 
+/** Returns the `calfSex` of the animal's birth: a steer was born a bull, and a cow a heifer. */
+export function getBirthSex(animal) {
+  return isFemale(animal) ? 'heifer' : 'bull';
+}
+
 export function isActive({ status }) {
   return status === 'active';
 }

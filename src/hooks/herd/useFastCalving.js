@@ -33,7 +33,7 @@ export function useFastCalving(herd) {
     isExpected: ({ isCalf }) => !isCalf,
   });
   const dam = lookup.match?.animal ?? null;
-  const nearbyCalving = dam && findNearbyCalving(dam, values.date);
+  const nearbyCalving = dam && findNearbyCalving(herd, dam, values.date);
   const isTwin = nearbyCalving?.date === values.date;
 
   // The screen stays open through night checks, so an untouched form follows the date past midnight.

@@ -8,7 +8,7 @@ import {
 } from '../../../src/domain/herd/work/fastCalving';
 import { treatGroup } from '../../../src/domain/herd/work/groupTreatment';
 import { buildAnimal, buildCalvingInput, TEST_TODAY } from '../../fixtures/herdFixtures';
-import { createTestRecords, PRODUCTS } from '../../fixtures/herdWorkFixtures';
+import { buildCalf, createTestRecords, PRODUCTS } from '../../fixtures/herdWorkFixtures';
 
 const HEIFER = buildAnimal({ tag: '412', sex: 'heifer', birthDate: '2024-04-20' });
 
@@ -51,7 +51,17 @@ describe('fast calving', () => {
     ['2026-12-07', false],
     ['2026-01-01', true],
   ])('a calving on March 12 is near %s: %s', (date, isNearby) => {
-    expect(Boolean(findNearbyCalving({ calvings: [{ date: '2026-03-12' }] }, date))).toBe(isNearby);
+    const records = createTestRecords([HEIFER]);
+    recordCalving(records);
+    expect(Boolean(findNearbyCalving(records.herd, records.getAnimal('412'), date))).toBe(isNearby);
+  });
+
+  test('an imported calf counts as a calving of its dam', () => {
+    const { herd } = createTestRecords([
+      HEIFER,
+      buildCalf('7', { birthDate: '2026-03-14', damId: HEIFER.id }),
+    ]);
+    expect(findNearbyCalving(herd, HEIFER, '2026-03-20')).toMatchObject({ date: '2026-03-14' });
   });
 });
 

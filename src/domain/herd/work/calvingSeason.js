@@ -1,39 +1,13 @@
 // A season is a calendar year, as a four-digit string.
-import { descending, greatest, group, sum } from 'd3-array';
+import { descending, greatest, sum } from 'd3-array';
 import { countDaysBetween } from '../../../utils/dates';
-import { isFemale } from '../records';
+import { groupCalvingsByDam } from '../calvingHistory';
 import { isPossibleDam } from './fastCalving';
 
 const FIRST_CALVING_AGE_YEARS = 2;
 const WEANING_AGE_DAYS = 205;
 
 const getYear = (date) => date.slice(0, 4);
-
-/**
- * Returns a Map from dam id to her calvings. A calf that names its dam and has no calving record, as after an
- * import, counts as one on its date of birth.
- */
-function groupCalvingsByDam(herd) {
-  const animals = [...herd.values()];
-  const recordedCalvings = animals.flatMap(({ calvings }) => calvings);
-  const recordedCalfIds = new Set(recordedCalvings.map(({ calfId }) => calfId));
-  const impliedCalvings = animals
-    .filter(({ id, damId, birthDate }) => damId && birthDate && !recordedCalfIds.has(id))
-    .map((calf) => ({
-      damId: calf.damId,
-      date: calf.birthDate,
-      calfId: calf.id,
-      calfTag: calf.tag,
-      calfSex: isFemale(calf) ? 'heifer' : 'bull',
-    }));
-  // A calving saved without "Add calf" has no link to a calf that was added later.
-  const getBirthKey = ({ damId, date }) => `${damId} ${date}`;
-  const unlinkedKeys = new Set(
-    recordedCalvings.filter((calving) => !calving.calfId && !calving.isBornDead).map(getBirthKey),
-  );
-  const unrecordedCalvings = impliedCalvings.filter((calving) => !unlinkedKeys.has(getBirthKey(calving)));
-  return group([...recordedCalvings, ...unrecordedCalvings], ({ damId }) => damId);
-}
 
 /** Returns the year of `today` and every year with a calving, newest first. */
 export function listSeasonYears(herd, today) {

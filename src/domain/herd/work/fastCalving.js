@@ -4,6 +4,7 @@ import { countDaysBetween } from '../../../utils/dates';
 import { UserFacingError } from '../../errors';
 import { deleteAnimal } from '../animalChanges';
 import { addCalving, deleteCalving } from '../calvingChanges';
+import { listCalvings } from '../calvingHistory';
 import { chainChanges, getAnimal, reviseAnimal } from '../changes';
 import { isActive, isFemale } from '../records';
 import { createCalvingSchema } from '../schemas';
@@ -21,9 +22,9 @@ export function isPossibleDam(animal) {
 }
 
 /** Returns the latest calving of `dam` that is too close to `date` for another pregnancy, or undefined. */
-export function findNearbyCalving(dam, date) {
+export function findNearbyCalving(herd, dam, date) {
   const isNearby = (calving) => Math.abs(countDaysBetween(calving.date, date)) < MIN_CALVING_INTERVAL_DAYS;
-  return greatest(dam.calvings.filter(isNearby), (calving) => calving.date);
+  return greatest(listCalvings(herd, dam).filter(isNearby), (calving) => calving.date);
 }
 
 /** Returns the tag that the calf gets when `fields` leave it blank, or '' when no calf is added. */
