@@ -1,7 +1,13 @@
 import { UserFacingError } from '../errors';
-import { assertConsistentHistory, assertTagsAvailable, assertValidDam } from './animalRules';
+import {
+  assertConsistentHistory,
+  assertNoLaterEvent,
+  assertTagsAvailable,
+  assertValidDam,
+} from './animalRules';
+import { groupCalvingsByDam } from './calvingHistory';
 import { applyChange, assertDateInHerd, getAnimal, replaceEvent, reviseAnimal } from './changes';
-import { createHerd, isActive, listCalves } from './records';
+import { isActive, listCalves } from './records';
 import { getSaleWithdrawal } from './withdrawal';
 
 /** Returns a complete Animal. Only `tag` and `sex` are required in `input`. */
@@ -73,10 +79,12 @@ export function deleteAnimal(herd, { animalId }, context) {
  */
 export function markAnimals(herd, { animalIds, status, date, confirmedIds = [] }, context) {
   const confirmedIdSet = new Set(confirmedIds);
+  const calvingsByDam = groupCalvingsByDam(herd);
 
   function markAnimal(animal) {
     if (!isActive(animal)) throw new UserFacingError(`${animal.tag} is already marked ${animal.status}.`);
     assertDateInHerd(animal, date);
+    assertNoLaterEvent(animal, calvingsByDam.get(animal.id) ?? [], date);
     const withdrawal = status === 'sold' && getSaleWithdrawal(animal, date);
     if (withdrawal && !confirmedIdSet.has(animal.id)) {
       throw new UserFacingError(`${animal.tag} is in withdrawal on that date. Confirm the sale first.`);
@@ -93,7 +101,7 @@ export function markAnimals(herd, { animalIds, status, date, confirmedIds = [] }
 export function setAnimalStatus(herd, { animalId, status, date, isConfirmed }, context) {
   const activeAnimal = { ...getAnimal(herd, animalId), status: 'active', statusDate: null };
   const input = { animalIds: [animalId], status, date, confirmedIds: isConfirmed ? [animalId] : [] };
-  return markAnimals(createHerd([activeAnimal]), input, context);
+  return markAnimals(applyChange(herd, { changedAnimals: [activeAnimal] }), input, context);
 }
 
 /** Makes a sold or dead animal active again, unless its tag has since been given to another. */

@@ -1,3 +1,5 @@
+import { greatest } from 'd3-array';
+import { formatDate } from '../../utils/formatDates';
 import { UserFacingError } from '../errors';
 import { isActive, isFemale, listCalves } from './records';
 import { DUPLICATE_TAG_MESSAGE, getTagKey, indexActiveTags } from './tags';
@@ -60,4 +62,13 @@ export function assertConsistentHistory(herd, animal) {
       field: 'birthDate',
     });
   }
+}
+
+/** Throws when the `date` of a sale or death is before one of the animal's `treatments` or `calvings`. */
+export function assertNoLaterEvent({ tag, treatments }, calvings, date) {
+  const event = greatest([...treatments, ...calvings], (other) => other.date);
+  if (!event || event.date <= date) return;
+  const action = treatments.includes(event) ? `was given ${event.product}` : 'calved';
+  const message = `${tag} ${action} on ${formatDate(event.date)}. Choose that date or a later one.`;
+  throw new UserFacingError(message, { field: 'date' });
 }

@@ -113,6 +113,18 @@ describe('status', () => {
     expect(runChange(HERD, markAnimals, { ...sale, status: 'dead' }).get(COW.id).status).toBe('dead');
   });
 
+  test('a sale before the latest treatment is refused', () => {
+    const input = { ...sale, date: '2026-03-01', confirmedIds: [COW.id] };
+    expect(() => runChange(HERD, markAnimals, input)).toThrow('A12 was given Oxytetracycline on Oct 1, 2026');
+  });
+
+  test('a death before the birth of her calf is refused', () => {
+    const dam = buildAnimal({ tag: 'D1' });
+    const herd = createHerd([dam, { ...CALF, damId: dam.id }]);
+    const input = { animalId: dam.id, status: 'dead', date: '2026-03-11' };
+    expect(() => runChange(herd, setAnimalStatus, input)).toThrow('D1 calved on Mar 12, 2026');
+  });
+
   test('a sold animal cannot be sold again', () => {
     expect(() => runChange(soldHerd, markAnimals, sale)).toThrow('already marked sold');
   });

@@ -6,6 +6,8 @@ import ListCard from '../../../components/ListCard';
 import { colors } from '../../../constants/theme';
 import { UserFacingError } from '../../../domain/errors';
 import { setAnimalStatus } from '../../../domain/herd/animalChanges';
+import { assertNoLaterEvent } from '../../../domain/herd/animalRules';
+import { listCalvings } from '../../../domain/herd/calvingHistory';
 import { createStatusSchema } from '../../../domain/herd/schemas';
 import { getLabelledClearDate, getSaleWithdrawal, getWithdrawalLabel } from '../../../domain/herd/withdrawal';
 import { useHerd } from '../../../hooks/herd/useHerd';
@@ -39,6 +41,8 @@ export default function StatusFormScreen({ route }) {
 
   async function saveStatus({ date }) {
     if (date === animal.statusDate) return;
+    // Checked before the dialog, so that the user never confirms a sale that is then refused.
+    assertNoLaterEvent(animal, listCalvings(herd, animal), date);
     const withdrawal = isSale && getSaleWithdrawal(animal, date);
     if (withdrawal) {
       haptics.playWarning();
