@@ -97,9 +97,13 @@ export function markAnimals(herd, { animalIds, status, date, confirmedIds = [] }
   return { changedAnimals: animalIds.map((animalId) => markAnimal(getAnimal(herd, animalId))) };
 }
 
-/** Marks one animal like `markAnimals`, replacing any sale or death that it already has. */
+/** Marks one animal like `markAnimals`, replacing any sale or death that it already has, and its override. */
 export function setAnimalStatus(herd, { animalId, status, date, isConfirmed }, context) {
-  const activeAnimal = { ...getAnimal(herd, animalId), status: 'active', statusDate: null };
+  const animal = getAnimal(herd, animalId);
+  const withdrawalOverrides = animal.withdrawalOverrides.filter(
+    ({ saleDate }) => saleDate !== animal.statusDate,
+  );
+  const activeAnimal = { ...animal, status: 'active', statusDate: null, withdrawalOverrides };
   const input = { animalIds: [animalId], status, date, confirmedIds: isConfirmed ? [animalId] : [] };
   return markAnimals(applyChange(herd, { changedAnimals: [activeAnimal] }), input, context);
 }

@@ -134,6 +134,11 @@ describe('status', () => {
     expect(runChange(HERD, setAnimalStatus, input).get(SOLD_COW.id).statusDate).toBe('2025-10-05');
   });
 
+  test('correcting the date of a sale drops the override of the old date', () => {
+    const input = { animalId: COW.id, status: 'sold', date: '2026-10-30' };
+    expect(runChange(soldHerd, setAnimalStatus, input).get(COW.id).withdrawalOverrides).toEqual([]);
+  });
+
   test('returning clears the date and keeps the override', () => {
     const cow = runChange(soldHerd, returnToHerd, { animalId: COW.id }).get(COW.id);
     expect(cow).toMatchObject({
