@@ -1,3 +1,4 @@
+import { formatDate } from '../../utils/formatDates';
 import { UserFacingError } from '../errors';
 import {
   assertConsistentHistory,
@@ -7,7 +8,7 @@ import {
 } from './animalRules';
 import { groupCalvingsByDam } from './calvingHistory';
 import { applyChange, assertDateInHerd, getAnimal, replaceEvent, reviseAnimal } from './changes';
-import { isActive, listCalves } from './records';
+import { getBirthSex, isActive, listCalves } from './records';
 import { getSaleWithdrawal } from './withdrawal';
 
 /** Returns a complete Animal. Only `tag` and `sex` are required in `input`. */
@@ -40,12 +41,30 @@ export function addAnimals(herd, inputs, context) {
   return change;
 }
 
-/** Returns the dam of `calf` with `fields` set on the calving that links to it, as a list of one or none. */
+/** Returns `dam` with a `calving` that was recorded for another cow. */
+function receiveCalving(dam, calving, context) {
+  try {
+    assertDateInHerd(dam, calving.date);
+  } catch (error) {
+    const message = `${dam.tag} was not in the herd on ${formatDate(calving.date)}, when this calf was born`;
+    throw new UserFacingError(message, { field: 'damId', cause: error });
+  }
+  return reviseAnimal(dam, { sex: 'cow', calvings: [...dam.calvings, calving] }, context);
+}
+
+/** Sets `fields` on the calving that links to `calf`, and returns the changed dams. A new `damId` moves it. */
 function reviseBirthRecord(herd, calf, fields, context) {
   const dam = herd.get(calf.damId);
-  const calving = dam?.calvings.find(({ calfId }) => calfId === calf.id);
-  if (!calving) return [];
-  return [reviseAnimal(dam, { calvings: replaceEvent(dam.calvings, { ...calving, ...fields }) }, context)];
+  const previous = dam?.calvings.find(({ calfId }) => calfId === calf.id);
+  if (!previous) return [];
+  const calving = { ...previous, ...fields };
+  if (calving.damId === dam.id) {
+    return [reviseAnimal(dam, { calvings: replaceEvent(dam.calvings, calving) }, context)];
+  }
+  return [
+    reviseAnimal(dam, { calvings: dam.calvings.filter((other) => other !== previous) }, context),
+    receiveCalving(herd.get(calving.damId), calving, context),
+  ];
 }
 
 /** Sets any of `tag`, `breed`, `sex`, `birthDate`, `damId`, `notes` and `photoUri` on one animal. */
@@ -56,10 +75,10 @@ export function updateAnimal(herd, { animalId, fields }, context) {
   assertValidDam(herd, animal);
   assertConsistentHistory(herd, animal);
 
-  const birthFields =
-    animal.damId === previous.damId
-      ? { calfTag: animal.tag, ...(animal.birthDate && { date: animal.birthDate }) }
-      : { calfId: null };
+  const { damId, tag, birthDate } = animal;
+  const birthFields = damId
+    ? { damId, calfTag: tag, calfSex: getBirthSex(animal), ...(birthDate && { date: birthDate }) }
+    : { calfId: null };
   return { changedAnimals: [animal, ...reviseBirthRecord(herd, previous, birthFields, context)] };
 }
 

@@ -60,6 +60,7 @@ describe('editing', () => {
     ['a dam younger than her calf', CALF, { birthDate: '2022-03-09' }, 'born before her calf'],
     ['an animal as its own dam', SOLD_COW, { damId: SOLD_COW.id }, 'descend from itself'],
     ['a descendant as dam', COW, { damId: CALF.id, birthDate: null }, 'descend from itself'],
+    ['a dam sold before the calving', CALF, { damId: SOLD_COW.id }, 'a12 was not in the herd'],
     ['a male sex with calves', COW, { sex: 'steer' }, 'with calves'],
     ['a birth after a calving', COW, { birthDate: '2026-03-12' }, 'before her first calving'],
     ['a birth after a sale', SOLD_COW, { birthDate: '2025-10-02' }, 'after a treatment, sale or death'],
@@ -72,8 +73,26 @@ describe('editing', () => {
     expect(herd.get(COW.id).calvings[0]).toMatchObject({ calfTag: 'C9', date: '2026-03-14' });
   });
 
-  test('a calf given another dam is unlinked from the first dam’s calving', () => {
-    expect(editAnimal(CALF, { damId: SOLD_COW.id }).get(COW.id).calvings[0].calfId).toBeNull();
+  test('a calf’s corrected sex reaches its calving', () => {
+    expect(editAnimal(CALF, { sex: 'bull' }).get(COW.id).calvings[0].calfSex).toBe('bull');
+  });
+
+  test('a steer stays a bull calf in its calving', () => {
+    expect(editAnimal(CALF, { sex: 'steer' }).get(COW.id).calvings[0].calfSex).toBe('bull');
+  });
+
+  test('a calf given another dam takes its calving to her', () => {
+    const heifer = buildAnimal({ tag: 'H1', sex: 'heifer' });
+    const input = { animalId: CALF.id, fields: { damId: heifer.id } };
+    const herd = runChange(createHerd([...HERD.values(), heifer]), updateAnimal, input);
+    expect([herd.get(COW.id), herd.get(heifer.id)]).toMatchObject([
+      { calvings: [] },
+      { sex: 'cow', calvings: [{ damId: heifer.id, calfId: CALF.id }] },
+    ]);
+  });
+
+  test('a calf left without a dam is unlinked from its calving', () => {
+    expect(editAnimal(CALF, { damId: null }).get(COW.id).calvings[0].calfId).toBeNull();
   });
 });
 

@@ -1,4 +1,4 @@
-import { addAnimals, markAnimals } from '../../../src/domain/herd/animalChanges';
+import { addAnimals, markAnimals, updateAnimal } from '../../../src/domain/herd/animalChanges';
 import { createAnimalEntries } from '../../../src/domain/herd/animalSearch';
 import { listSeasonYears, summarizeSeason } from '../../../src/domain/herd/work/calvingSeason';
 import {
@@ -43,6 +43,13 @@ describe('fast calving', () => {
     const records = createTestRecords([HEIFER]);
     const receipt = recordCalving(records);
     records.apply(treatGroup, { animalIds: [receipt.calving.calfId], products: PRODUCTS, date: TEST_TODAY });
+    expect(() => records.apply(undoFastCalving, receipt)).toThrow('412-26 has records of its own');
+  });
+
+  test('undo is refused once the calving has moved to another dam', () => {
+    const records = createTestRecords([HEIFER, buildAnimal({ tag: '500' })]);
+    const receipt = recordCalving(records);
+    records.apply(updateAnimal, { animalId: receipt.calving.calfId, fields: { damId: 'id-500' } });
     expect(() => records.apply(undoFastCalving, receipt)).toThrow('412-26 has records of its own');
   });
 

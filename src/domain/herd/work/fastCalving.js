@@ -48,7 +48,7 @@ export function addFastCalving(herd, { damId, fields }, context) {
 export function undoFastCalving(herd, { calving, damSex }, context) {
   const { damId, calfId } = calving;
   const calf = herd.get(calfId);
-  if (calf && (calf.treatments.length > 0 || calf.photoUri)) {
+  if (calf && (calf.treatments.length > 0 || calf.photoUri || calf.damId !== damId)) {
     throw new UserFacingError(`${calf.tag} has records of its own now. Delete it on its own page.`);
   }
 
