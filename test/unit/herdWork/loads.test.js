@@ -1,6 +1,12 @@
-import { addAnimals, returnToHerd } from '../../../src/domain/herd/animalChanges';
+import { addAnimals, setAnimalStatus } from '../../../src/domain/herd/animalChanges';
 import { treatGroup } from '../../../src/domain/herd/work/groupTreatment';
-import { checkLoad, listLoads, returnLoad, shipLoad } from '../../../src/domain/herd/work/loads';
+import {
+  checkLoad,
+  listLoads,
+  returnAnimal,
+  returnLoad,
+  shipLoad,
+} from '../../../src/domain/herd/work/loads';
 import { buildLoadSheetRows } from '../../../src/domain/herd/work/loadSheet';
 import { TEST_TODAY } from '../../fixtures/herdFixtures';
 import { buildCalf, createTestRecords, PRODUCTS } from '../../fixtures/herdWorkFixtures';
@@ -64,8 +70,15 @@ describe('past loads', () => {
 
   test('list a returned animal only on the load that it was shipped on again', () => {
     const { records } = shipBothCalves();
-    records.apply(returnToHerd, { animalId: CLEAR_CALF.id });
+    records.apply(returnAnimal, { animalId: CLEAR_CALF.id });
     ship(records, { animalIds: [CLEAR_CALF.id] });
+    expect(listLoadTags(getLoads(records))).toEqual([['10'], ['2']]);
+  });
+
+  test('do not take back a returned animal that is sold singly that day', () => {
+    const { records } = shipBothCalves();
+    records.apply(returnAnimal, { animalId: CLEAR_CALF.id });
+    records.apply(setAnimalStatus, { animalId: CLEAR_CALF.id, status: 'sold', date: TEST_TODAY });
     expect(listLoadTags(getLoads(records))).toEqual([['10'], ['2']]);
   });
 

@@ -54,6 +54,15 @@ export function listLoads(herd, storedLoads = []) {
   })).sort((first, second) => descending(first.date, second.date));
 }
 
+/** Makes one sold or dead animal active again, and takes it out of its stored load. */
+export function returnAnimal(herd, { animalId }, context) {
+  const loads = (context.metadata.loads ?? []).map((load) => ({
+    ...load,
+    animalIds: load.animalIds.filter((id) => id !== animalId),
+  }));
+  return { ...returnToHerd(herd, { animalId }, context), metadata: { loads } };
+}
+
 /** Makes all animals of the load `loadId` active again, or none if one of their tags has been reused. */
 export function returnLoad(herd, loadId, context) {
   const { loads = [] } = context.metadata;

@@ -1,7 +1,7 @@
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
-import { returnToHerd } from '../../../domain/herd/animalChanges';
 import { DUPLICATE_TAG_MESSAGE } from '../../../domain/herd/tags';
+import { returnAnimal } from '../../../domain/herd/work/loads';
 import { useCommit } from '../../../hooks/herd/useCommit';
 import { useServices } from '../../../hooks/useServices';
 
@@ -15,7 +15,7 @@ export default function ReturnToHerdButton({ animal }) {
       message: `This removes the date it was marked ${animal.status}.`,
       confirmLabel: 'Return',
     };
-    if (await dialogs.showConfirmDialog(dialog)) runCommit(returnToHerd, { animalId: animal.id });
+    if (await dialogs.showConfirmDialog(dialog)) runCommit(returnAnimal, { animalId: animal.id });
   }
 
   const hint =
