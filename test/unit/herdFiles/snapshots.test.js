@@ -105,6 +105,17 @@ describe('snapshots', () => {
   });
 });
 
+test('the last snapshot before the store went missing outlasts those of the new herd', async () => {
+  await addAnimalAfter(HOUR_MS);
+  const [{ fileName }] = await services.herdFiles.listSnapshots();
+  platform.storage.entries.clear();
+  services = await startServices(platform);
+  await addAnimalAfter(HOUR_MS);
+  services = await startServices(platform);
+  for (let day = 0; day < 6; day += 1) await addAnimalAfter(DAY_MS);
+  expect((await services.herdFiles.readSnapshot(fileName)).counts.animalCount).toBe(2);
+});
+
 describe('a photo', () => {
   test('is deleted with its animal', async () => {
     await addAnimalAfter(MINUTE_MS, PHOTO_ANIMAL);

@@ -9,6 +9,11 @@ import { formatTimestamp } from './formatTimestamp';
 
 const REASON_LABELS = { daily: 'Daily', import: 'Before an import', restore: 'Before a restore' };
 
+function describeSnapshot({ reason, isRetained, manifest }) {
+  const label = isRetained ? 'Before records were lost' : REASON_LABELS[reason];
+  return `${label} · ${formatCount(manifest.counts.animalCount, 'animal')}`;
+}
+
 export default function SnapshotList({ onSelect }) {
   const snapshots = useSnapshots();
   if (!snapshots?.length) return null;
@@ -20,7 +25,7 @@ export default function SnapshotList({ onSelect }) {
           icon={snapshot.reason === 'daily' ? 'time' : 'arrow-undo'}
           tone="neutral"
           title={formatTimestamp(snapshot.manifest.createdAt)}
-          subtitle={`${REASON_LABELS[snapshot.reason]} · ${formatCount(snapshot.manifest.counts.animalCount, 'animal')}`}
+          subtitle={describeSnapshot(snapshot)}
           onPress={() => onSelect(snapshot)}
         />
       ))}

@@ -13,7 +13,15 @@ function areBytesEqual(first, second) {
  * The herd and the settings are separate stores. A restore journals its settings under a `restoreId`, and
  * commits that id with the herd, so the herd's commit decides for both.
  */
-export function createRestore({ storage, photos, createId, herdStore, settingsStore, snapshots }) {
+export function createRestore({
+  storage,
+  photos,
+  createId,
+  herdStore,
+  settingsStore,
+  snapshots,
+  runOperation,
+}) {
   /** Applies the journaled settings if their herd was committed, and discards them if it was not. */
   async function resolvePendingSettings() {
     const json = await storage.getItem(PENDING_SETTINGS_KEY);
@@ -57,6 +65,11 @@ export function createRestore({ storage, photos, createId, herdStore, settingsSt
       throw new UserFacingError(SETTINGS_PENDING_MESSAGE, { cause: error });
     }
   }
+
+  // A missing store can be restored only from its last snapshot, which those of a new herd would replace.
+  herdStore.subscribe(() => {
+    if (herdStore.getSnapshot().isMissing) runOperation(snapshots.retainNewestSnapshot).catch(() => {});
+  });
 
   return { restoreBackup, resolvePendingSettings };
 }

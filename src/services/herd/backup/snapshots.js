@@ -9,16 +9,19 @@ const DIRECTORY_PATH = 'snapshots';
 const FILE_NAME_PATTERN = /^(\d+)-(\d+)-(daily|import|restore)\.zip$/;
 const DAILY_SNAPSHOT_COUNT = 5;
 const OPERATION_SNAPSHOT_COUNT = 3;
+const RETAINED_SNAPSHOT_COUNT = 3;
 
 const isDaily = ({ reason }) => reason === 'daily';
 const getPath = (fileName) => `${DIRECTORY_PATH}/${fileName}`;
+// An empty file beside a snapshot marks it as retained. The database cannot: it is what gets lost.
+const getMarkerName = (fileName) => `${fileName}.retained`;
 
 function parseFileName(fileName) {
   const match = FILE_NAME_PATTERN.exec(fileName);
   return match && { fileName, sequence: Number(match[1]), time: Number(match[2]), reason: match[3] };
 }
 
-/** Of `snapshots`, newest first, keeps the last of each recent day and those before the latest operations. */
+/** Of `snapshots`, newest first, keeps the last of each recent day and those before operations and losses. */
 function listExpiredSnapshots(snapshots) {
   const dailySnapshots = snapshots.filter(isDaily);
   const dates = dailySnapshots.map(({ time }) => toDateString(time));
@@ -27,13 +30,14 @@ function listExpiredSnapshots(snapshots) {
       .filter((_, index) => dates.indexOf(dates[index]) === index)
       .slice(0, DAILY_SNAPSHOT_COUNT),
     ...snapshots.filter((snapshot) => !isDaily(snapshot)).slice(0, OPERATION_SNAPSHOT_COUNT),
+    ...snapshots.filter(({ isRetained }) => isRetained).slice(0, RETAINED_SNAPSHOT_COUNT),
   ];
   return snapshots.filter((snapshot) => !keptSnapshots.includes(snapshot));
 }
 
 /**
  * Copies of the records and settings, kept as files so that they survive the loss of the database. A snapshot
- * is `{ fileName, time, reason, manifest }`, and `manifest` is null when the file cannot be read.
+ * is `{ fileName, time, reason, isRetained, manifest }`, and `manifest` is null when the file cannot be read.
  */
 export function createSnapshots({ files, clock, buildManifestFields }) {
   const manifestsByFileName = new Map();
@@ -54,10 +58,12 @@ export function createSnapshots({ files, clock, buildManifestFields }) {
 
   /** Resolves to all snapshots, newest first. */
   async function listSnapshots() {
-    const entries = (await files.listDataFiles(DIRECTORY_PATH)).map(parseFileName).filter(Boolean);
+    const fileNames = await files.listDataFiles(DIRECTORY_PATH);
+    const entries = fileNames.map(parseFileName).filter(Boolean);
     return Promise.all(
       sort(entries, ({ sequence }) => -sequence).map(async (entry) => ({
         ...entry,
+        isRetained: fileNames.includes(getMarkerName(entry.fileName)),
         manifest: await readManifest(entry.fileName),
       })),
     );
@@ -83,9 +89,17 @@ export function createSnapshots({ files, clock, buildManifestFields }) {
     if (!isUnchanged && !isRecent) await takeSnapshot(storeState, 'daily');
   }
 
+  /** Exempts the newest readable snapshot from being replaced by later ones. */
+  async function retainNewestSnapshot() {
+    const newest = (await listSnapshots()).find(({ manifest }) => manifest);
+    if (!newest || newest.isRetained) return;
+    await files.writeDataFile(getPath(getMarkerName(newest.fileName)), () => {});
+  }
+
   async function deleteExpiredSnapshots() {
-    for (const { fileName } of listExpiredSnapshots(await listSnapshots())) {
+    for (const { fileName, isRetained } of listExpiredSnapshots(await listSnapshots())) {
       await files.deleteDataFile(getPath(fileName));
+      if (isRetained) await files.deleteDataFile(getPath(getMarkerName(fileName)));
       manifestsByFileName.delete(fileName);
     }
   }
@@ -94,6 +108,7 @@ export function createSnapshots({ files, clock, buildManifestFields }) {
     listSnapshots,
     takeSnapshot,
     takeDailySnapshotIfDue,
+    retainNewestSnapshot,
     deleteExpiredSnapshots,
     readSnapshot: async (fileName, onProgress) =>
       readBackup(await files.openDataFile(getPath(fileName)), onProgress),
