@@ -39,6 +39,7 @@ test('cows go through the chute across a reload, and ship with their withdrawal 
   await clickButton(page, 'Resume the chute');
   await expect(page.getByLabel('2 head done')).toBeVisible();
   await clickButton(page, 'Undo 19');
+  await clickButton(page.getByTestId('dialog'), 'Undo 19');
   await waitForText(page, '19 undone');
   await clickButton(page, /^Finish$/);
   await clickButton(page, 'Finish session');

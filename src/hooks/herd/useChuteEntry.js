@@ -7,15 +7,27 @@ import {
   treatInChute,
   undoInChute,
 } from '../../domain/herd/work/chuteSession';
+import { useServices } from '../useServices';
 import { useCommit } from './useCommit';
 import { useTagLookup } from './useTagLookup';
 
 // `isChosen` marks a tag picked from the suggestions, and `newSex` the sex of an animal that is to be added.
 const BLANK_ENTRY = { text: '', isChosen: false, newSex: null, shouldCastrate: null, undoneTag: null };
 
+function buildUndoDialog(tag = 'this animal') {
+  return {
+    title: `Undo ${tag}?`,
+    message: 'What was recorded on its last pass through the chute will be removed.',
+    confirmLabel: `Undo ${tag}`,
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  };
+}
+
 /** The animal that is being entered in the chute `session`, and the actions on it. */
 export function useChuteEntry(herd, session) {
   const [entry, setEntry] = useState(BLANK_ENTRY);
+  const { dialogs } = useServices();
   const inputRef = useRef(null);
   const { runCommit, isPending, errorMessage } = useCommit();
   const lookup = useTagLookup(herd, entry.text, {
@@ -39,9 +51,11 @@ export function useChuteEntry(herd, session) {
       : runCommit(addAndTreatInChute, { tag: entry.text.trim(), sex: entry.newSex }, clearEntry);
   }
 
-  function undoAnimal(animalId) {
+  // The rows move up after an undo, so without the dialog a double tap would undo the next animal too.
+  async function undoAnimal(animalId) {
     const undoneTag = herd.get(animalId)?.tag;
-    return runCommit(undoInChute, animalId, () => setEntry((current) => ({ ...current, undoneTag })));
+    if (!(await dialogs.showConfirmDialog(buildUndoDialog(undoneTag)))) return;
+    await runCommit(undoInChute, animalId, () => setEntry((current) => ({ ...current, undoneTag })));
   }
 
   return {

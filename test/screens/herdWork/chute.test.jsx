@@ -61,8 +61,17 @@ test('undo takes back a wrong confirmation', async () => {
   const platform = await openChute();
   await confirmTag('1');
   await pressButton('Undo 1');
+  await pressDialogButton('Undo 1');
   await screen.findByText('1 undone');
   expect(await readAnimal(platform, '1')).toMatchObject({ sex: 'bull', treatments: [] });
+});
+
+test('undo changes nothing until its dialog is confirmed', async () => {
+  const platform = await openChute();
+  await confirmTag('1');
+  await pressButton('Undo 1');
+  await pressDialogButton('Keep it');
+  expect((await readAnimal(platform, '1')).treatments).toHaveLength(3);
 });
 
 test('one bull calf can be kept a bull', async () => {
