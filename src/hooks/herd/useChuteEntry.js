@@ -4,6 +4,7 @@ import {
   addAndTreatInChute,
   checkRepeat,
   isExpectedInChute,
+  suggestNewAnimal,
   treatInChute,
   undoInChute,
 } from '../../domain/herd/work/chuteSession';
@@ -35,6 +36,7 @@ export function useChuteEntry(herd, session) {
     isExpected: (candidate) => entry.isChosen || isExpectedInChute(session, candidate),
   });
   const animal = lookup.match?.animal;
+  const newAnimal = suggestNewAnimal(herd, { session, text: entry.text, lookup });
   const repeat = animal && checkRepeat(session, animal);
   const canCastrate = session.shouldCastrate && animal?.sex === 'bull';
   const shouldCastrate = canCastrate && (entry.shouldCastrate ?? lookup.match.isCalf);
@@ -46,9 +48,11 @@ export function useChuteEntry(herd, session) {
   }
 
   function treatAnimal({ isRepeatConfirmed = false } = {}) {
-    return animal
-      ? runCommit(treatInChute, { animalId: animal.id, shouldCastrate, isRepeatConfirmed }, clearEntry)
-      : runCommit(addAndTreatInChute, { tag: entry.text.trim(), sex: entry.newSex }, clearEntry);
+    if (animal) {
+      return runCommit(treatInChute, { animalId: animal.id, shouldCastrate, isRepeatConfirmed }, clearEntry);
+    }
+    const input = { tag: newAnimal.tag, sex: entry.newSex, damId: newAnimal.dam?.id };
+    return runCommit(addAndTreatInChute, input, clearEntry);
   }
 
   // The rows move up after an undo, so without the dialog a double tap would undo the next animal too.
@@ -61,6 +65,7 @@ export function useChuteEntry(herd, session) {
   return {
     ...lookup,
     text: entry.text,
+    newAnimal,
     newSex: entry.newSex,
     undoneTag: entry.undoneTag,
     isRepeat: repeat?.isRepeat ?? false,

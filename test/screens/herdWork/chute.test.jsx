@@ -7,7 +7,13 @@ import { countTaps, readAnimal } from '../../support/herdWorkActions';
 import { restartApp, resumeApp } from '../../support/renderApp';
 import { enterText, pressButton, pressControl, pressDialogButton } from '../../support/userActions';
 
-const ANIMALS = [buildCalf('1'), buildCalf('2'), buildAnimal({ tag: '412' }), buildCalf('412-26')];
+const ANIMALS = [
+  buildAnimal({ tag: '500' }),
+  buildCalf('1'),
+  buildCalf('2'),
+  buildAnimal({ tag: '412' }),
+  buildCalf('412-26'),
+];
 
 async function openChute(options) {
   const { platform } = await renderHerd(ANIMALS, {
@@ -101,6 +107,15 @@ test('when working calves, the cow is one tap from her calf', async () => {
   expect(screen.getByRole('button', { name: 'Confirm 412-26' })).toBeEnabled();
   await pressButton('412 cow');
   expect(screen.getByRole('button', { name: 'Confirm 412' })).toBeEnabled();
+});
+
+test('when working calves, an unrecorded calf is added under its dam’s number', async () => {
+  const platform = await openChute({ isCalvesOnly: true });
+  await enterText('Tag', '500');
+  await pressControl('radio', 'Heifer');
+  await pressButton('Add and confirm 500-26');
+  await screen.findByText('500-26 saved');
+  expect(await readAnimal(platform, '500-26')).toMatchObject({ damId: 'id-500', birthDate: null });
 });
 
 test('a failed save keeps the tag and does not count', async () => {

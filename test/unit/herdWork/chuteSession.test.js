@@ -8,7 +8,7 @@ import {
   treatInChute,
   undoInChute,
 } from '../../../src/domain/herd/work/chuteSession';
-import { generateAnimals, TEST_TODAY } from '../../fixtures/herdFixtures';
+import { buildAnimal, generateAnimals, TEST_TODAY } from '../../fixtures/herdFixtures';
 import { buildCalf, CHUTE_OPTIONS, createTestRecords } from '../../fixtures/herdWorkFixtures';
 
 const CALF = buildCalf('1');
@@ -109,6 +109,13 @@ describe('undo', () => {
     records.apply(addAndTreatInChute, { tag: '777', sex: 'heifer' });
     records.apply(undoInChute, records.getAnimal('777').id);
     expect(records.getAnimal('777')).toBeUndefined();
+  });
+
+  test('deletes a calf that was added with its dam', () => {
+    const records = startSession([buildAnimal({ tag: '412' })]);
+    records.apply(addAndTreatInChute, { tag: '412-26', sex: 'heifer', damId: 'id-412' });
+    records.apply(undoInChute, records.getAnimal('412-26').id);
+    expect(records.getAnimal('412-26')).toBeUndefined();
   });
 
   test('keeps an added animal that has since been edited', () => {

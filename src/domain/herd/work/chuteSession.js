@@ -3,11 +3,13 @@
 // { products, date, dateConfirmedOn, isCalvesOnly, shouldCastrate, animalIds, receipts }
 //
 // `dateConfirmedOn` is the day on which the user chose `date`. `animalIds` has one id for each confirmation.
-// `receipts` (see `groupTreatment.js`) are the newest few, newest first, each with `isNewAnimal`.
+// `receipts` (see `groupTreatment.js`) are the newest few, newest first, each with `isNewAnimal` and the
+// `damId` that a new animal was added with.
 import { UserFacingError } from '../../errors';
 import { addAnimals, deleteAnimal } from '../animalChanges';
 import { applyChange, getAnimal } from '../changes';
-import { isActive } from '../records';
+import { isActive, isFemale } from '../records';
+import { getTagKey, suggestCalfTag } from '../tags';
 import { hasHadProduct, treatGroup, undoGroupTreatment } from './groupTreatment';
 
 // The manifest is rewritten at every commit, so the undo history is bounded.
@@ -47,6 +49,18 @@ export function isExpectedInChute({ isCalvesOnly }, { animal, isCalf }) {
   return !isCalvesOnly || isCalf || (animal.birthDate === null && animal.sex !== 'cow');
 }
 
+/**
+ * Returns the `{ tag, dam }` of the animal that the chute offers to add for `text` and its `lookup`, or null.
+ * A cow’s own tag that finds no expected animal stands for her unrecorded calf.
+ */
+export function suggestNewAnimal(herd, { session, text, lookup }) {
+  if (lookup.isUnknown) return { tag: text.trim(), dam: null };
+  const [closest] = lookup.suggestions;
+  if (lookup.match || closest?.tagKey !== getTagKey(text) || !isFemale(closest.animal)) return null;
+  const tag = suggestCalfTag(herd, closest.animal, session.date);
+  return tag ? { tag, dam: closest.animal } : null;
+}
+
 const joinNames = (products) => products.map(({ product }) => product).join(', ');
 
 /**
@@ -65,7 +79,7 @@ export function checkRepeat({ animalIds, products, date }, animal) {
     : { isRepeat: false, warning: `${warning}. Gets only ${joinNames(dueProducts)}.` };
 }
 
-function recordAnimal(herd, { animalId, shouldCastrate, isRepeatConfirmed, isNewAnimal }, context) {
+function recordAnimal(herd, { animalId, shouldCastrate, isRepeatConfirmed, isNewAnimal, damId }, context) {
   const session = getSession(context);
   if (isChuteDateStale(session, context.today)) {
     throw new UserFacingError('The day has changed. Choose the treatment date first.');
@@ -79,7 +93,7 @@ function recordAnimal(herd, { animalId, shouldCastrate, isRepeatConfirmed, isNew
     ...saveSession({
       ...session,
       animalIds: [...session.animalIds, animalId],
-      receipts: [{ ...receipts[0], isNewAnimal }, ...session.receipts].slice(0, MAX_RECEIPT_COUNT),
+      receipts: [{ ...receipts[0], isNewAnimal, damId }, ...session.receipts].slice(0, MAX_RECEIPT_COUNT),
     }),
   };
 }
@@ -92,15 +106,16 @@ export function treatInChute(herd, { animalId, shouldCastrate, isRepeatConfirmed
 }
 
 /** Adds an animal that is not in the records, and treats it in the open session. */
-export function addAndTreatInChute(herd, { tag, sex }, context) {
-  const addition = addAnimals(herd, [{ tag, sex }], context);
+export function addAndTreatInChute(herd, { tag, sex, damId }, context) {
+  const addition = addAnimals(herd, [{ tag, sex, damId }], context);
   const animalId = addition.changedAnimals[0].id;
-  return recordAnimal(applyChange(herd, addition), { animalId, isNewAnimal: true }, context);
+  return recordAnimal(applyChange(herd, addition), { animalId, isNewAnimal: true, damId }, context);
 }
 
 /** True when `animal` has nothing but what `addAndTreatInChute` gave it. */
-function isUnchangedSinceAdded(animal, { treatmentIds }) {
-  const hasEdits = animal.breed || animal.birthDate || animal.photoUri || animal.damId || animal.notes;
+function isUnchangedSinceAdded(animal, { treatmentIds, damId = null }) {
+  const hasEdits =
+    animal.breed || animal.birthDate || animal.photoUri || animal.damId !== damId || animal.notes;
   return !hasEdits && animal.calvings.length === 0 && animal.treatments.length === treatmentIds.length;
 }
 

@@ -6,14 +6,30 @@ import TagMatch from '../TagMatch';
 import TagSuggestions from '../TagSuggestions';
 
 const SEX_OPTIONS = toOptions(SEX_LABELS);
+const CALF_OPTIONS = SEX_OPTIONS.filter(({ value }) => value !== 'cow');
 const CASTRATION_OPTIONS = [
   { value: true, label: 'Becomes a steer' },
   { value: false, label: 'Stays a bull' },
 ];
 
+function describeMismatch(newAnimal) {
+  if (!newAnimal) return 'Which one is it?';
+  const { tag, dam } = newAnimal;
+  return dam ? `No calf has the number ${dam.tag}` : `Tag ${tag} is not in the herd`;
+}
+
+function NewSexField({ newAnimal: { tag, dam }, ...selectorProps }) {
+  const label = dam ? `Add her calf ${tag} as` : 'Add to the herd as';
+  return (
+    <FieldLayout label={label}>
+      <ChipSelector label={label} options={dam ? CALF_OPTIONS : SEX_OPTIONS} isLarge {...selectorProps} />
+    </FieldLayout>
+  );
+}
+
 /** What the typed tag of an `entry` from `useChuteEntry` resolves to: one animal, several, or none. */
 export default function ChuteCandidate({ entry, today }) {
-  const { match, isUnknown, text, setOptions } = entry;
+  const { match, newAnimal, setOptions } = entry;
   return (
     <>
       {match ? <TagMatch entry={match} today={today} warning={entry.repeatWarning} /> : null}
@@ -26,20 +42,14 @@ export default function ChuteCandidate({ entry, today }) {
           onChange={(shouldCastrate) => setOptions({ shouldCastrate })}
         />
       ) : null}
-      {match ? null : (
-        <Notice message={isUnknown ? `Tag ${text.trim()} is not in the herd` : 'Which one is it?'} />
-      )}
+      {match ? null : <Notice message={describeMismatch(newAnimal)} />}
       <TagSuggestions suggestions={entry.suggestions} onChoose={entry.chooseTag} />
-      {isUnknown ? (
-        <FieldLayout label="Add to the herd as">
-          <ChipSelector
-            label="Add to the herd as"
-            options={SEX_OPTIONS}
-            value={entry.newSex}
-            isLarge
-            onChange={(newSex) => setOptions({ newSex })}
-          />
-        </FieldLayout>
+      {newAnimal ? (
+        <NewSexField
+          newAnimal={newAnimal}
+          value={entry.newSex}
+          onChange={(newSex) => setOptions({ newSex })}
+        />
       ) : null}
     </>
   );

@@ -16,10 +16,10 @@ import ChuteCandidate from './ChuteCandidate';
 import ChuteHistory from './ChuteHistory';
 
 /** Returns the props of the main button. For a repeat it skips, so that a habitual tap records nothing. */
-function getMainAction({ match, isRepeat, newSex, text, treatAnimal, clearEntry }) {
+function getMainAction({ match, isRepeat, newAnimal, newSex, treatAnimal, clearEntry }) {
   if (isRepeat) return { label: 'Skip', onPress: clearEntry };
   if (match) return { label: `Confirm ${match.animal.tag}`, onPress: () => treatAnimal() };
-  if (newSex) return { label: `Add and confirm ${text.trim()}`, onPress: () => treatAnimal() };
+  if (newAnimal && newSex) return { label: `Add and confirm ${newAnimal.tag}`, onPress: () => treatAnimal() };
   return { label: 'Confirm', disabled: true };
 }
 
