@@ -38,8 +38,8 @@ export function useChuteEntry(herd, session) {
   const animal = lookup.match?.animal;
   const newAnimal = suggestNewAnimal(herd, { session, text: entry.text, lookup });
   const repeat = animal && checkRepeat(session, animal);
-  const canCastrate = session.shouldCastrate && animal?.sex === 'bull';
-  const shouldCastrate = canCastrate && (entry.shouldCastrate ?? lookup.match.isCalf);
+  const canCastrate = session.shouldCastrate && (animal?.sex ?? entry.newSex) === 'bull';
+  const shouldCastrate = canCastrate && (entry.shouldCastrate ?? (!animal || lookup.match.isCalf));
 
   function clearEntry() {
     // A tag typed while the previous one was being saved is kept.
@@ -51,7 +51,7 @@ export function useChuteEntry(herd, session) {
     if (animal) {
       return runCommit(treatInChute, { animalId: animal.id, shouldCastrate, isRepeatConfirmed }, clearEntry);
     }
-    const input = { tag: newAnimal.tag, sex: entry.newSex, damId: newAnimal.dam?.id };
+    const input = { tag: newAnimal.tag, sex: entry.newSex, damId: newAnimal.dam?.id, shouldCastrate };
     return runCommit(addAndTreatInChute, input, clearEntry);
   }
 

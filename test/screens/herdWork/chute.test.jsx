@@ -101,6 +101,15 @@ test('an unknown tag can be added and treated', async () => {
   expect(await readAnimal(platform, '777')).toMatchObject({ sex: 'heifer', treatments: { length: 3 } });
 });
 
+test('an added bull becomes a steer like the other bull calves', async () => {
+  const platform = await openChute();
+  await enterText('Tag', '777');
+  await pressControl('radio', 'Bull');
+  await pressButton('Add and confirm 777');
+  await screen.findByText('777 saved');
+  expect((await readAnimal(platform, '777')).sex).toBe('steer');
+});
+
 test('when working calves, the cow is one tap from her calf', async () => {
   await openChute({ isCalvesOnly: true });
   await enterText('Tag', '412');

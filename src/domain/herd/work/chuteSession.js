@@ -106,10 +106,14 @@ export function treatInChute(herd, { animalId, shouldCastrate, isRepeatConfirmed
 }
 
 /** Adds an animal that is not in the records, and treats it in the open session. */
-export function addAndTreatInChute(herd, { tag, sex, damId }, context) {
+export function addAndTreatInChute(herd, { tag, sex, damId, shouldCastrate }, context) {
   const addition = addAnimals(herd, [{ tag, sex, damId }], context);
   const animalId = addition.changedAnimals[0].id;
-  return recordAnimal(applyChange(herd, addition), { animalId, isNewAnimal: true, damId }, context);
+  return recordAnimal(
+    applyChange(herd, addition),
+    { animalId, shouldCastrate, isNewAnimal: true, damId },
+    context,
+  );
 }
 
 /** True when `animal` has nothing but what `addAndTreatInChute` gave it. */

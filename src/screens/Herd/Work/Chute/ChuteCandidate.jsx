@@ -30,9 +30,19 @@ function NewSexField({ newAnimal: { tag, dam }, ...selectorProps }) {
 /** What the typed tag of an `entry` from `useChuteEntry` resolves to: one animal, several, or none. */
 export default function ChuteCandidate({ entry, today }) {
   const { match, newAnimal, setOptions } = entry;
+  const suggestions = <TagSuggestions suggestions={entry.suggestions} onChoose={entry.chooseTag} />;
   return (
     <>
       {match ? <TagMatch entry={match} today={today} warning={entry.repeatWarning} /> : null}
+      {match ? null : <Notice message={describeMismatch(newAnimal)} />}
+      {match ? null : suggestions}
+      {newAnimal ? (
+        <NewSexField
+          newAnimal={newAnimal}
+          value={entry.newSex}
+          onChange={(newSex) => setOptions({ newSex })}
+        />
+      ) : null}
       {entry.canCastrate ? (
         <ChipSelector
           label="Steer or bull"
@@ -42,15 +52,7 @@ export default function ChuteCandidate({ entry, today }) {
           onChange={(shouldCastrate) => setOptions({ shouldCastrate })}
         />
       ) : null}
-      {match ? null : <Notice message={describeMismatch(newAnimal)} />}
-      <TagSuggestions suggestions={entry.suggestions} onChoose={entry.chooseTag} />
-      {newAnimal ? (
-        <NewSexField
-          newAnimal={newAnimal}
-          value={entry.newSex}
-          onChange={(newSex) => setOptions({ newSex })}
-        />
-      ) : null}
+      {match ? suggestions : null}
     </>
   );
 }
