@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { startChuteSession } from '../../../src/domain/herd/work/chuteSession';
 import { buildAnimal } from '../../fixtures/herdFixtures';
 import { buildCalf, CHUTE_OPTIONS, commitInput } from '../../fixtures/herdWorkFixtures';
@@ -61,6 +62,16 @@ test('a repeat is warned about, and the main button skips it', async () => {
   expect(screen.getByText('Already through the chute')).toBeOnTheScreen();
   await pressButton('Skip');
   expect((await readAnimal(platform, '1')).treatments).toHaveLength(3);
+});
+
+test('VoiceOver, which has no live regions, is told the matched animal and its warning', async () => {
+  await openChute();
+  await confirmTag('1');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await enterText('Tag', '1');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+    Platform.select({ ios: [['1, Already through the chute']], android: [] }),
+  );
 });
 
 test('undo takes back a wrong confirmation', async () => {

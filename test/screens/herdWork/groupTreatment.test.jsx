@@ -114,6 +114,12 @@ test('back returns one step and keeps the selection', async () => {
   expect(await screen.findByText('2 selected')).toBeOnTheScreen();
 });
 
+test('the selection count is a live region', async () => {
+  await reviewCalves();
+  await goBack();
+  expect(await screen.findByRole('status', { name: '2 selected' })).toHaveProp('aria-live', 'polite');
+});
+
 test('leaving with a chosen product asks first', async () => {
   await renderHerd([COW]);
   await countTaps(CHOOSE_ONE_PRODUCT);

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
@@ -39,12 +39,14 @@ function SelectionSummary({ selection }) {
   const isAllSelected = shownSelectedCount === shownAnimals.length;
   return (
     <Row isSpread isWrapping style={styles.summary}>
-      <AppText variant="label" aria-live="polite">
-        {`${formatNumber(selectedAnimals.length)} selected`}
-        {hiddenCount > 0 ? (
-          <AppText variant="caption">{`, ${formatNumber(hiddenCount)} not shown`}</AppText>
-        ) : null}
-      </AppText>
+      <View accessible role="status" aria-live="polite">
+        <AppText variant="label">
+          {`${formatNumber(selectedAnimals.length)} selected`}
+          {hiddenCount > 0 ? (
+            <AppText variant="caption">{`, ${formatNumber(hiddenCount)} not shown`}</AppText>
+          ) : null}
+        </AppText>
+      </View>
       {shownAnimals.length > 0 ? (
         <Button
           label={`${isAllSelected ? 'Clear' : 'Select'} all ${formatNumber(shownAnimals.length)}`}
