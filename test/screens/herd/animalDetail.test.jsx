@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildAnimal } from '../../fixtures/herdFixtures';
 import { listStoredAnimals, openAnimal, renderHerd } from '../../support/herdActions';
 import { enterText, pressButton, pressControl, pressDialogButton } from '../../support/userActions';
@@ -76,3 +76,13 @@ test('a calving adds a calf that links back to its dam', async () => {
   await openAnimal('412-26');
   expect(await screen.findByRole('button', { name: '412, Dam · Angus cow' })).toBeVisible();
 });
+
+test.each(['Mark sold', 'Add treatment', 'Add calving', 'Edit'])(
+  'the form behind %s says so when a restore removes its animal',
+  async (buttonName) => {
+    const { services } = await openTreatedAnimal();
+    await pressButton(buttonName);
+    await act(() => services.herdStore.replaceHerd([]));
+    expect(await screen.findByText('This animal is no longer in your records')).toBeVisible();
+  },
+);

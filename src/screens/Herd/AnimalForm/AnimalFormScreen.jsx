@@ -5,18 +5,15 @@ import FormScreen from '../../../components/forms/FormScreen';
 import Notice from '../../../components/Notice';
 import { toAnimalValues } from '../../../domain/herd/formValues';
 import { useAnimalForm } from '../../../hooks/herd/useAnimalForm';
-import { useHerd } from '../../../hooks/herd/useHerd';
 import HeaderOptions from '../HeaderOptions';
+import withAnimalGate from '../withAnimalGate';
 import AnimalFields from './AnimalFields';
 import DeleteAnimalSheet from './DeleteAnimalSheet';
 import PhotoField from './PhotoField';
 
 /** Route params: `animalId` to edit an animal, and `draft` to resume after Android closed the app. */
-export default function AnimalFormScreen({ route }) {
+function AnimalFormScreen({ route, herd, animal }) {
   const { animalId, draft } = route.params ?? {};
-  const { herd } = useHerd();
-  // Held from the first render, because the form is still mounted just after its animal is deleted.
-  const [animal] = useState(herd.get(animalId));
   const { form, photoPicker } = useAnimalForm({ animal, draft });
   const [lastAddedAnimal, setLastAddedAnimal] = useState(null);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
@@ -61,3 +58,5 @@ export default function AnimalFormScreen({ route }) {
     </FormScreen>
   );
 }
+
+export default withAnimalGate(AnimalFormScreen);

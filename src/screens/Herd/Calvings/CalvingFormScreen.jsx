@@ -9,12 +9,13 @@ import { useToday } from '../../../hooks/useClock';
 import { useForm } from '../../../hooks/useForm';
 import DeleteEventButton from '../DeleteEventButton';
 import HeaderOptions from '../HeaderOptions';
+import withAnimalGate from '../withAnimalGate';
 import { CalfOutcomeFields, CalfSexField, CalfTagField, CalvingDetailFields } from './calvingFields';
 
 /** Route params: `damId`, and `calvingId` to edit a calving. */
-export default function CalvingFormScreen({ route }) {
+function CalvingFormScreen({ route, herd }) {
   const { damId, calvingId } = route.params;
-  const { herd, commitChange } = useHerd();
+  const { commitChange } = useHerd();
   const today = useToday();
   const [dam] = useState(herd.get(damId));
   const calving = dam.calvings.find(({ id }) => id === calvingId);
@@ -55,3 +56,5 @@ export default function CalvingFormScreen({ route }) {
     </FormScreen>
   );
 }
+
+export default withAnimalGate(CalvingFormScreen, 'damId');

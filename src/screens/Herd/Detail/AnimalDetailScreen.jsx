@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import Columns from '../../../components/Columns';
-import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import { isActive, isFemale } from '../../../domain/herd/records';
 import { useToday } from '../../../hooks/useClock';
 import HeaderOptions from '../HeaderOptions';
-import HerdGate from '../HerdGate';
+import withAnimalGate from '../withAnimalGate';
 import AnimalSummaryCard from './AnimalSummaryCard';
 import FamilyCard from './FamilyCard';
 import ReturnToHerdButton from './ReturnToHerdButton';
 import TimelineCard from './TimelineCard';
 import WithdrawalBanner from './WithdrawalBanner';
 
-function AnimalDetail({ herd, animal }) {
+/** Route params: `animalId`. */
+function AnimalDetailScreen({ herd, animal }) {
   const { navigate } = useNavigation();
   const today = useToday();
   const animalId = animal.id;
@@ -63,20 +63,4 @@ function AnimalDetail({ herd, animal }) {
   );
 }
 
-/** Route params: `animalId`. */
-export default function AnimalDetailScreen({ route }) {
-  const { animalId } = route.params;
-  return (
-    <HerdGate>
-      {(herd) =>
-        herd.has(animalId) ? (
-          <AnimalDetail herd={herd} animal={herd.get(animalId)} />
-        ) : (
-          <Screen>
-            <EmptyState icon="trash" tone="neutral" title="This animal has been deleted" />
-          </Screen>
-        )
-      }
-    </HerdGate>
-  );
-}
+export default withAnimalGate(AnimalDetailScreen);

@@ -17,6 +17,7 @@ import { useServices } from '../../../hooks/useServices';
 import { formatDate } from '../../../utils/formatDates';
 import AnimalRow from '../AnimalRow';
 import HeaderOptions from '../HeaderOptions';
+import withAnimalGate from '../withAnimalGate';
 import WithdrawalBanner from './WithdrawalBanner';
 
 function buildWithdrawalDialog({ tag }, withdrawal) {
@@ -31,12 +32,11 @@ function buildWithdrawalDialog({ tag }, withdrawal) {
 }
 
 /** Route params: `animalId`, and `status`, which is 'sold' or 'dead'. It also corrects a recorded date. */
-export default function StatusFormScreen({ route }) {
+function StatusFormScreen({ route, herd, animal }) {
   const { animalId, status } = route.params;
-  const { herd, commitChange } = useHerd();
+  const { commitChange } = useHerd();
   const { dialogs, haptics } = useServices();
   const today = useToday();
-  const animal = herd.get(animalId);
   const isSale = status === 'sold';
 
   async function saveStatus({ date }) {
@@ -73,3 +73,5 @@ export default function StatusFormScreen({ route }) {
     </FormScreen>
   );
 }
+
+export default withAnimalGate(StatusFormScreen);

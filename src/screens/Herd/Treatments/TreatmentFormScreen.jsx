@@ -9,12 +9,13 @@ import { useToday } from '../../../hooks/useClock';
 import { useForm } from '../../../hooks/useForm';
 import DeleteEventButton from '../DeleteEventButton';
 import HeaderOptions from '../HeaderOptions';
+import withAnimalGate from '../withAnimalGate';
 import TreatmentFields from './TreatmentFields';
 
 /** Route params: `animalId`, and `treatmentId` to edit a treatment. */
-export default function TreatmentFormScreen({ route }) {
+function TreatmentFormScreen({ route, herd }) {
   const { animalId, treatmentId } = route.params;
-  const { herd, commitChange } = useHerd();
+  const { commitChange } = useHerd();
   const today = useToday();
   const [animal] = useState(herd.get(animalId));
   const treatment = animal.treatments.find(({ id }) => id === treatmentId);
@@ -47,3 +48,5 @@ export default function TreatmentFormScreen({ route }) {
     </FormScreen>
   );
 }
+
+export default withAnimalGate(TreatmentFormScreen);
