@@ -57,6 +57,28 @@ test('chute', async ({ page }) => {
   await saveScreenshot(page, 'herdwork-chute-next-day', 'When are the next');
 });
 
+test('chute with a partial repeat and an unrecorded calf', async ({ page }) => {
+  await openApp(page, { tab: 'Herd' });
+  await clickButton(page, 'Treat group');
+  await toggleCheckbox(page, /7-way/);
+  await clickButton(page, 'Pick animals');
+  await fillField(page, 'Search tag or breed', 'A10');
+  await toggleCheckbox(page, /^A10,/);
+  await clickButton(page, 'Review');
+  await clickButton(page, /^Treat \d/);
+  await waitForText(page, '1 animal treated');
+  await chooseProducts(page);
+  await clickButton(page, 'Chute mode');
+  await toggleCheckbox(page, /Working calves/);
+  await toggleCheckbox(page, /Bull calves/);
+  await clickButton(page, 'Start the chute');
+  await fillField(page, 'Tag', 'A10');
+  await chooseChip(page, 'Bull');
+  await saveScreenshot(page, 'herdwork-chute-new-calf', 'Add her calf');
+  await clickButton(page, /^A10 /);
+  await saveScreenshot(page, 'herdwork-chute-partial-repeat', 'Gets only');
+});
+
 test('calving', async ({ page }) => {
   await openApp(page, { tab: 'Herd', now: CALVING_TIME });
   await clickButton(page, 'Calving');
