@@ -1,7 +1,7 @@
 import { listEnabledAuctions } from '../domain/auctions/sales';
 import { useRemoteDataList } from './useRemoteData';
 import { useServices } from './useServices';
-import { useSettings } from './useSettings';
+import { useSetting } from './useSettings';
 
 /**
  * Returns the enabled entries of AUCTIONS, each with its `source` and its recent `sales`, newest first.
@@ -9,7 +9,7 @@ import { useSettings } from './useSettings';
  */
 export function useAuctions() {
   const { marketSource } = useServices();
-  const { settings } = useSettings();
+  const settings = { extraAuctions: useSetting('extraAuctions') };
   const sources = useRemoteDataList(marketSource.listAuctionResources(settings));
   return listEnabledAuctions(settings).map((auction, index) => ({
     ...auction,

@@ -1,6 +1,6 @@
 import { getSlaughterWindow, selectWindowQuote } from '../domain/signals/slaughterWindow';
 import { useToday } from './useClock';
-import { useSettings } from './useSettings';
+import { useSetting } from './useSettings';
 
 /**
  * Returns `{ placementMonth, finishMonth, live, feeder, corn }` for the sources of `useMarketSignals`. Each
@@ -8,9 +8,10 @@ import { useSettings } from './useSettings';
  * `daysOnFeed` overrides the saved setting.
  */
 export function useWindowQuotes({ cattleFutures, corn }, daysOnFeed) {
-  const { settings } = useSettings();
+  const placementMonth = useSetting('placementMonth');
+  const savedDaysOnFeed = useSetting('daysOnFeed');
   const slaughterWindow = getSlaughterWindow(
-    { placementMonth: settings.placementMonth, daysOnFeed: daysOnFeed ?? settings.daysOnFeed },
+    { placementMonth, daysOnFeed: daysOnFeed ?? savedDaysOnFeed },
     useToday(),
   );
   const selectQuote = (source, commodity) =>

@@ -16,7 +16,7 @@ import { useTypedInputs } from './useTypedInputs';
  * with the days on feed. `offerWeightLb` is set when the screen is opened from an offer.
  */
 export function useBreakEvenForm({ fields, signals, offerWeightLb }) {
-  const { settings } = useSettings();
+  const settings = useSettings();
   const today = useToday();
   const isFromOffer = Boolean(offerWeightLb);
   const typedInputs = useTypedInputs({

@@ -4,7 +4,7 @@ import { useCalculatorForm } from './useCalculatorForm';
 import { useTypedInputs } from './useTypedInputs';
 
 export function useOfferForm(fields) {
-  const { settings } = useSettings();
+  const settings = useSettings();
   const typedInputs = useTypedInputs({
     fields,
     schema: OFFER_SCHEMA,

@@ -12,7 +12,7 @@ import {
 } from '../../domain/forecast/weeklyChanges';
 import { COMMODITIES } from '../../domain/signals/commodities';
 import { combineEmptySources } from '../../hooks/useRemoteData';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { useWindowQuotes } from '../../hooks/useWindowQuotes';
 import WeeklyChangeRow from './WeeklyChangeRow';
 
@@ -54,10 +54,10 @@ function NoDataCard({ sources }) {
 /** Week-over-week changes that the app computes from its stored market data. Each row opens its screen. */
 export default function WeekInNumbers({ auctions, signals }) {
   const navigation = useNavigation();
-  const { settings } = useSettings();
+  const myCalves = useSetting('myCalves');
   const { live, feeder, corn } = useWindowQuotes(signals);
   const rows = [
-    ...auctions.map((auction) => buildAuctionRow(auction, settings.myCalves)),
+    ...auctions.map((auction) => buildAuctionRow(auction, myCalves)),
     {
       title: 'Fed cash',
       source: signals.fedCash,

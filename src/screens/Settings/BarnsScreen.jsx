@@ -5,14 +5,15 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import { AUCTIONS } from '../../constants/auctions';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 
 const DEFAULT_AUCTIONS = AUCTIONS.filter((auction) => auction.isDefault);
 const EXTRA_BARNS = AUCTIONS.filter((auction) => !auction.isDefault && !auction.isSummary);
 const SUMMARIES = AUCTIONS.filter((auction) => auction.isSummary);
 
 export default function BarnsScreen() {
-  const { settings, updateSettings } = useSettings();
+  const settings = useSettings();
+  const updateSettings = useSettingsUpdate();
   // Holds the choice while it is saved, so that a second quick tap does not undo the first.
   const [pendingIds, setPendingIds] = useState(null);
   const enabledIds = pendingIds ?? settings.extraAuctions;

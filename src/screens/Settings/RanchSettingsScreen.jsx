@@ -22,7 +22,7 @@ function findCountyForValues({ ranchLat, ranchLon }) {
 
 export default function RanchSettingsScreen() {
   const { settingsStore } = useServices();
-  const { settings } = useSettings();
+  const settings = useSettings();
   const form = useForm({
     initialValues: {
       ranchName: settings.ranchName,

@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCurrentTime } from '../../hooks/useClock';
 import { useResourceRefresh } from '../../hooks/useRemoteData';
 import { useServices } from '../../hooks/useServices';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import { formatElapsedTime } from '../../utils/formatDates';
 
 const STORAGE_FAILURE_MESSAGE =
@@ -20,7 +20,8 @@ function describeFailure(failureCount, resourceCount) {
 
 export default function RefreshDataRow() {
   const { listResources, cache, clock } = useServices();
-  const { settings, updateSettings } = useSettings();
+  const settings = useSettings();
+  const updateSettings = useSettingsUpdate();
   const refreshResources = useResourceRefresh();
   const { runAction, isPending } = useAction();
   const currentTime = useCurrentTime();

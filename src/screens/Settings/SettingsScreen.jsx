@@ -7,7 +7,7 @@ import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { getCounty } from '../../domain/range/counties';
 import { useServices } from '../../hooks/useServices';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import { formatNumber } from '../../utils/formatNumbers';
 import RefreshDataRow from './RefreshDataRow';
 
@@ -30,7 +30,8 @@ function describeBarns({ extraAuctions }) {
 
 export default function SettingsScreen({ navigation }) {
   const { config } = useServices();
-  const { settings, updateSettings } = useSettings();
+  const settings = useSettings();
+  const updateSettings = useSettingsUpdate();
   const createOpenHandler = (routeName) => () => navigation.navigate(routeName);
 
   return (

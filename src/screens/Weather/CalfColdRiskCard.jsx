@@ -13,7 +13,7 @@ import {
 } from '../../domain/weather/calfColdRisk';
 import { formatTemperature } from '../../domain/weather/temperature';
 import { formatWeekdayTime } from '../../domain/weather/timestamps';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { formatNumber } from '../../utils/formatNumbers';
 
 function describeRisk({ start, windChillF, precipIn }, isUnderway, units) {
@@ -25,7 +25,7 @@ function describeRisk({ start, windChillF, precipIn }, isUnderway, units) {
 
 /** Renders nothing while the risk is under Mild. */
 export default function CalfColdRiskCard({ hours }) {
-  const { units } = useSettings().settings;
+  const units = useSetting('units');
   const risk = assessCalfColdRisk(hours);
   if (!risk) return null;
 

@@ -8,13 +8,13 @@ import { formatConditions } from '../../domain/weather/feelsLike';
 import { getSkyStyle, isSunUp } from '../../domain/weather/sky';
 import { formatTemperatureWithUnit } from '../../domain/weather/temperature';
 import { useCurrentTime } from '../../hooks/useClock';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import ForecastAge from './ForecastAge';
 import WindFigures from './WindFigures';
 
 /** The current `hour` of `snapshot`, on a card coloured by the sky. */
 export default function ConditionsHero({ snapshot, hour, overline }) {
-  const { units } = useSettings().settings;
+  const units = useSetting('units');
   const sky = getSkyStyle(hour.text, isSunUp(snapshot, useCurrentTime()));
   return (
     <HeroCard overline={overline} backgroundColor={sky.color} overlineColor={SKY_LABEL_COLOR}>

@@ -9,7 +9,7 @@ import ListRow from '../../components/ListRow';
 import { spacing } from '../../constants/theme';
 import { formatConditions } from '../../domain/weather/feelsLike';
 import { formatTemperatureWithUnit } from '../../domain/weather/temperature';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import CurrentLocationState from './CurrentLocationState';
 import ForecastAge from './ForecastAge';
 import { formatNearestTown } from './locationLabels';
@@ -22,7 +22,7 @@ const PERIOD_COUNT = 2;
 
 function ForecastSummary({ forecast, title }) {
   const navigation = useNavigation();
-  const { units } = useSettings().settings;
+  const units = useSetting('units');
   const { snapshotSource, hours, namedPeriods } = forecast;
   if (hours.length === 0) return <MissingForecastCard source={snapshotSource} title={title} />;
 

@@ -7,11 +7,11 @@ import Row from '../../components/Row';
 import { colors, spacing } from '../../constants/theme';
 import { getSkyStyle } from '../../domain/weather/sky';
 import { convertForecastText, formatTemperature } from '../../domain/weather/temperature';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 
 /** A day or a night, which expands to its full text. */
 export default function NamedPeriodRow({ period }) {
-  const { units } = useSettings().settings;
+  const units = useSetting('units');
   const [isExpanded, setIsExpanded] = useState(false);
   const temperature = formatTemperature(period.tempF, units);
   const sky = getSkyStyle(period.summary, period.isDaytime);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import AlertNotices from './AlertNotices';
 import FullForecast from './FullForecast';
 import { formatLocationOverline } from './locationLabels';
@@ -19,7 +19,7 @@ function RanchLocationPrompt({ buttonLabel, ...emptyStateProps }) {
 }
 
 export default function RanchWeather({ forecast, alertsSource }) {
-  const { settings } = useSettings();
+  const ranchName = useSetting('ranchName');
 
   if (!forecast) {
     return (
@@ -47,7 +47,7 @@ export default function RanchWeather({ forecast, alertsSource }) {
     <FullForecast
       forecast={forecast}
       title="Ranch forecast"
-      overline={formatLocationOverline(settings.ranchName || 'Ranch', forecast.snapshotSource.data)}
+      overline={formatLocationOverline(ranchName || 'Ranch', forecast.snapshotSource.data)}
       alerts={<AlertNotices source={alertsSource} />}
     />
   );

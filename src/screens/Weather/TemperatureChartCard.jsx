@@ -12,7 +12,7 @@ import {
   getLocalHour,
 } from '../../domain/weather/timestamps';
 import { calculateWindChill } from '../../domain/windChill';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { formatDateAs } from '../../utils/formatDates';
 import { formatNumber } from '../../utils/formatNumbers';
 
@@ -48,7 +48,7 @@ function formatTick({ start }) {
 }
 
 export default function TemperatureChartCard({ hours: upcomingHours }) {
-  const { units } = useSettings().settings;
+  const units = useSetting('units');
   const hours = upcomingHours.slice(0, CHART_HOUR_COUNT);
   const series = buildSeries(hours, units);
   if (hours.length < 2 || series.length === 0) return null;

@@ -7,7 +7,7 @@ import Screen from '../../components/Screen';
 import { colors, spacing, tones } from '../../constants/theme';
 import { formatAlertTiming, getAlertTone } from '../../domain/weather/alerts';
 import { useCurrentTime } from '../../hooks/useClock';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 
 function ParagraphsCard({ title, paragraphs }) {
   if (paragraphs.length === 0) return null;
@@ -27,7 +27,7 @@ function ParagraphsCard({ title, paragraphs }) {
 /** An official warning is shown word for word, so its temperatures are not converted. */
 export default function WeatherAlertScreen({ route }) {
   const { alert } = route.params;
-  const { units } = useSettings().settings;
+  const units = useSetting('units');
   const timing = formatAlertTiming(alert, useCurrentTime());
   const { color, tint } = tones[getAlertTone(alert)];
   return (

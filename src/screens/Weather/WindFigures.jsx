@@ -6,7 +6,7 @@ import { calculateHeatIndex } from '../../domain/weather/feelsLike';
 import { formatTemperature } from '../../domain/weather/temperature';
 import { formatSpeed, formatWind } from '../../domain/weather/wind';
 import { calculateWindChill, isGustUsed } from '../../domain/windChill';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 
 function getExposureFigure(hour, units) {
   const windChillF = calculateWindChill(hour);
@@ -23,7 +23,7 @@ function getExposureFigure(hour, units) {
 
 /** The wind, the gusts, and the wind chill or heat index of one `hour`. */
 export default function WindFigures({ hour, labelColor, valueColor }) {
-  const { units } = useSettings().settings;
+  const units = useSetting('units');
   const figures = [
     { label: 'Wind', value: formatWind(hour) },
     { label: 'Gusts', value: formatSpeed(hour.gustMph) },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import SourceState from '../../../components/SourceState';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSetting } from '../../../hooks/useSettings';
 import AuctionCard from './AuctionCard';
 import MyCalvesCard from './MyCalvesCard';
 import MyCalvesPrompt from './MyCalvesPrompt';
@@ -22,7 +22,7 @@ function SavedSalesButton({ auction }) {
 
 /** The top of Markets home: the value of the rancher's calves, and the two Billings auctions. */
 export default function AuctionCards({ auctions }) {
-  const { myCalves } = useSettings().settings;
+  const myCalves = useSetting('myCalves');
   return (
     <>
       {myCalves ? <MyCalvesCard auctions={auctions} myCalves={myCalves} /> : null}

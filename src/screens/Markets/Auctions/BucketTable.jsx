@@ -11,7 +11,7 @@ import {
   isThinBucket,
   listBucketLots,
 } from '../../../domain/auctions/weightBuckets';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSetting } from '../../../hooks/useSettings';
 import { formatUsd } from '../../../utils/formatNumbers';
 import BucketLots from './BucketLots';
 import HeadCell from './HeadCell';
@@ -26,7 +26,7 @@ const COLUMNS = [
 /** `lots` is undefined while the sale's detail is read. The bucket of the rancher's calves is highlighted. */
 export default function BucketTable({ auction, sale, buckets, lots }) {
   const navigation = useNavigation();
-  const { myCalves } = useSettings().settings;
+  const myCalves = useSetting('myCalves');
   const [expandedLowLb, setExpandedLowLb] = useState(null);
   const myBucketKey = myCalves && getFeederBucketKey(myCalves.sex, myCalves.weightLb);
 

@@ -11,7 +11,7 @@ import { formatBucketLabel, formatSalePeriod } from '../../../domain/auctions/au
 import { getHeadline } from '../../../domain/auctions/headline';
 import { useToday } from '../../../hooks/useClock';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSetting } from '../../../hooks/useSettings';
 import { formatUsd } from '../../../utils/formatNumbers';
 
 const STATUS_TEXTS = {
@@ -44,7 +44,7 @@ function AuctionRow({ auction }) {
   const today = useToday();
   const isLargeText = useIsLargeText();
   const { status } = auction.source;
-  const { myCalves } = useSettings().settings;
+  const myCalves = useSetting('myCalves');
   const headline = status === 'unavailable' ? null : getHeadline(auction, myCalves);
   const price = headline && <RowPrice headline={headline} />;
   return (

@@ -10,13 +10,14 @@ import { colors } from '../../../constants/theme';
 import { CALF_SEXES, MY_CALVES_SCHEMA } from '../../../domain/auctions/myCalves';
 import { useForm } from '../../../hooks/useForm';
 import { useServices } from '../../../hooks/useServices';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSettings, useSettingsUpdate } from '../../../hooks/useSettings';
 
 const SEX_OPTIONS = CALF_SEXES.map((value) => ({ value, label: CATTLE_CLASS_NAMES[value] }));
 
 export default function MyCalvesScreen() {
   const { settingsStore } = useServices();
-  const { settings, updateSettings } = useSettings();
+  const settings = useSettings();
+  const updateSettings = useSettingsUpdate();
   const [savedCalves] = useState(settings.myCalves);
   const form = useForm({
     initialValues: {

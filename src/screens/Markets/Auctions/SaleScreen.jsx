@@ -9,7 +9,7 @@ import { listMissingSales, sortSales } from '../../../domain/auctions/sales';
 import { useAuctions } from '../../../hooks/useAuctions';
 import { useArchivedSales, useSaleDownload } from '../../../hooks/useSaleArchive';
 import { useSaleHistory } from '../../../hooks/useSaleHistory';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSetting } from '../../../hooks/useSettings';
 import NoSaleState from './NoSaleState';
 import SalePickers from './SalePickers';
 import SaleResults from './SaleResults';
@@ -26,7 +26,7 @@ function DownloadedSale({ auction, archivedSale, children }) {
 }
 
 export default function SaleScreen({ route }) {
-  const { myCalves } = useSettings().settings;
+  const myCalves = useSetting('myCalves');
   const auctions = useAuctions();
   const [selection, setSelection] = useState({ auctionId: route.params.auctionId });
   const [selectedClass, setSelectedClass] = useState(null);

@@ -6,7 +6,7 @@ import { useBreakEvenForm } from '../../../hooks/calculators/useBreakEvenForm';
 import { useAuctions } from '../../../hooks/useAuctions';
 import { useToday } from '../../../hooks/useClock';
 import { useMarketSignals } from '../../../hooks/useMarketSignals';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSetting } from '../../../hooks/useSettings';
 import { formatUsd } from '../../../utils/formatNumbers';
 import { formatDifference, formatSaleReference, NO_BARN_PRICE_TEXT } from './barnDifference';
 import BarnPriceCard from './BarnPriceCard';
@@ -47,7 +47,7 @@ function buildAnswer({ inputs, result: { maxPricePerCwt, maxPricePerHead, margin
 /** The route's `offer`, `{ cattleClass, weightLb, pricePerCwt }`, sets the placement weight for this visit. */
 export default function BreakEvenScreen({ route }) {
   const offer = route.params?.offer;
-  const { settings } = useSettings();
+  const myCalves = useSetting('myCalves');
   const today = useToday();
   const auctions = useAuctions();
   const signals = useMarketSignals();
@@ -60,7 +60,7 @@ export default function BreakEvenScreen({ route }) {
   const { inputs } = form;
   const result = inputs && calculateBreakEven(inputs);
   const calves = {
-    cattleClass: offer?.cattleClass ?? settings.myCalves?.sex ?? 'steer',
+    cattleClass: offer?.cattleClass ?? myCalves?.sex ?? 'steer',
     weightLb: form.validValues.placementWeightLb,
   };
   const barnPrice = calves.weightLb ? findLatestPrice(auctions, calves) : null;

@@ -4,7 +4,7 @@ import FieldLayout from '../../../components/forms/FieldLayout';
 import Select from '../../../components/forms/Select';
 import { listPlacementMonths } from '../../../domain/signals/slaughterWindow';
 import { useToday } from '../../../hooks/useClock';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSetting, useSettingsUpdate } from '../../../hooks/useSettings';
 import { formatMonth } from '../../../utils/formatDates';
 import { formatCount } from '../../../utils/formatNumbers';
 
@@ -12,9 +12,10 @@ const COMMON_DAY_COUNTS = [90, 120, 150, 180, 210, 240, 270, 300];
 
 /** Both values are settings, which the break-even shares. It can set any day count, so that one is listed too. */
 export default function PlacementControls({ placementMonth }) {
-  const { settings, updateSettings } = useSettings();
+  const daysOnFeed = useSetting('daysOnFeed');
+  const updateSettings = useSettingsUpdate();
   const monthOptions = listPlacementMonths(useToday()).map((value) => ({ value, label: formatMonth(value) }));
-  const dayOptions = sort(new Set([...COMMON_DAY_COUNTS, settings.daysOnFeed])).map((value) => ({
+  const dayOptions = sort(new Set([...COMMON_DAY_COUNTS, daysOnFeed])).map((value) => ({
     value,
     label: formatCount(value, 'day'),
   }));
@@ -33,7 +34,7 @@ export default function PlacementControls({ placementMonth }) {
         <Select
           label="Days on feed"
           options={dayOptions}
-          value={settings.daysOnFeed}
+          value={daysOnFeed}
           onChange={(value) => updateSettings({ daysOnFeed: value })}
         />
       </FieldLayout>

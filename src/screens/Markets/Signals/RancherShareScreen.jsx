@@ -19,7 +19,7 @@ import { MISSING_VALUE } from './signalText';
 
 const TABLE_MONTH_COUNT = 24;
 const COLUMNS = [
-  { title: 'Month' },
+  { title: 'Month', flex: 1.2 },
   { title: 'Share', isStrong: true },
   { title: 'Index' },
   { title: 'Level', flex: 2.1 },

@@ -7,7 +7,7 @@ import Screen from '../../../components/Screen';
 import SourceState from '../../../components/SourceState';
 import { RANGE_METRICS } from '../../../constants/rangeMetrics';
 import { useRangeConditions } from '../../../hooks/useRangeConditions';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSettingsUpdate } from '../../../hooks/useSettings';
 import ConditionTile from './ConditionTile';
 import CountySelect from './CountySelect';
 import DroughtCard from './DroughtCard';
@@ -15,7 +15,7 @@ import DroughtCard from './DroughtCard';
 /** The five conditions of one county. Viewing another county does not change the `homeCounty`. */
 export default function CountyConditions({ homeCounty }) {
   const navigation = useNavigation();
-  const { updateSettings } = useSettings();
+  const updateSettings = useSettingsUpdate();
   const [fips, setFips] = useState(homeCounty.fips);
   const sourcesByMetric = useRangeConditions(fips, Object.keys(RANGE_METRICS));
   const sources = Object.values(sourcesByMetric);

@@ -2,13 +2,14 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import { findCountyAt } from '../../../domain/range/counties';
-import { useSettings } from '../../../hooks/useSettings';
+import { useSettings, useSettingsUpdate } from '../../../hooks/useSettings';
 import CountyMap from './CountyMap';
 import CountySelect from './CountySelect';
 
 /** Asks for the home county, and suggests the one that contains the ranch. */
 export default function CountyPrompt() {
-  const { settings, updateSettings } = useSettings();
+  const settings = useSettings();
+  const updateSettings = useSettingsUpdate();
   const ranchCounty = findCountyAt({ lat: settings.ranchLat, lon: settings.ranchLon });
   const saveCounty = (fips) => updateSettings({ county: fips });
 

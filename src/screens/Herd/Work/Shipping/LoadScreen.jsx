@@ -17,7 +17,7 @@ import { useLoads } from '../../../../hooks/herd/useLoads';
 import { useAction } from '../../../../hooks/useAction';
 import { useToday } from '../../../../hooks/useClock';
 import { useServices } from '../../../../hooks/useServices';
-import { useSettings } from '../../../../hooks/useSettings';
+import { useSetting } from '../../../../hooks/useSettings';
 import { buildCsv, CSV_MIME_TYPE } from '../../../../utils/csv';
 import { formatDate } from '../../../../utils/formatDates';
 import { formatCount } from '../../../../utils/formatNumbers';
@@ -28,14 +28,14 @@ import LoadAnimalRow from './LoadAnimalRow';
 function ShippedLoad({ load }) {
   const { navigate } = useNavigation();
   const { dialogs, files } = useServices();
-  const { settings } = useSettings();
+  const ranchName = useSetting('ranchName');
   const today = useToday();
   const sharing = useAction('Could not share the load sheet. Try again.');
   const { runCommit, errorMessage } = useCommit();
   const entries = useMemo(() => checkLoad(load.animals, load.date), [load]);
 
   function shareLoadSheet() {
-    const text = buildCsv(buildLoadSheetRows(load, settings.ranchName));
+    const text = buildCsv(buildLoadSheetRows(load, ranchName));
     const fileName = `load-sheet-${load.date}-${load.animals.length}-head.csv`;
     return files.shareText({ fileName, mimeType: CSV_MIME_TYPE, text });
   }
