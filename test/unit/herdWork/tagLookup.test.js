@@ -54,6 +54,11 @@ describe('when working calves', () => {
     expect(lookUpTag(entries, '426')).toMatchObject({ match: null, suggestions: { length: 2 } });
   });
 
+  test('a cow’s number does not match another cow’s calf with the same digits', () => {
+    const entries = createAnimalEntries([buildCalf('4-26'), buildAnimal({ tag: '426' })], TEST_TODAY);
+    expect(lookUpTag(entries, '426', ({ isCalf }) => isCalf).match).toBeNull();
+  });
+
   test('a cow without a calf is only suggested', () => {
     expect(lookUp('500', options)).toEqual({ tag: null, suggestions: ['500'], isUnknown: false });
   });

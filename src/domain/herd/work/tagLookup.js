@@ -20,6 +20,12 @@ function findClosestEntries(entries, textKey) {
   return entries.filter(({ tagKey }) => listShortForms(tagKey).includes(textKey));
 }
 
+/** With a cow tagged 426, "426" may mean her unrecorded calf, so it does not settle on the calf 4-26. */
+function isAmbiguous({ tagKey }, candidates, textKey) {
+  const isJoinedForm = tagKey !== textKey && tagKey.split(SEPARATOR_PATTERN)[0] !== textKey;
+  return isJoinedForm && candidates.some((candidate) => candidate.tagKey === textKey);
+}
+
 /**
  * Resolves typed `text` among the `entries` of `createAnimalEntries`. `match` is the only entry that fits and
  * passes `isExpected`, or null. `suggestions` are the next closest, and `isUnknown` means that none fits.
@@ -31,7 +37,8 @@ export function lookUpTag(entries, text, isExpected = () => true) {
   // The patterns are slow on thousands of tags, so they run only on those that can fit.
   const candidates = entries.filter(({ tagKey }) => tagKey[0] === textKey[0]);
   const expectedEntries = findClosestEntries(candidates.filter(isExpected), textKey);
-  const match = expectedEntries.length === 1 ? expectedEntries[0] : null;
+  const isCertain = expectedEntries.length === 1 && !isAmbiguous(expectedEntries[0], candidates, textKey);
+  const match = isCertain ? expectedEntries[0] : null;
   const closestEntries = [...expectedEntries, ...findClosestEntries(candidates, textKey)];
   const partialMatches = entries.filter(({ tagKey }) => tagKey.includes(textKey));
   const tagNumber = getTagNumber(textKey);
