@@ -6,7 +6,7 @@ import {
 } from '../../domain/calculators/breakEvenInputs';
 import { getFeedingPrefills, getQuotePrefill } from '../../domain/calculators/breakEvenPrefills';
 import { useToday } from '../useClock';
-import { useSettings } from '../useSettings';
+import { useSetting } from '../useSettings';
 import { useWindowQuotes } from '../useWindowQuotes';
 import { useCalculatorForm } from './useCalculatorForm';
 import { useTypedInputs } from './useTypedInputs';
@@ -16,20 +16,21 @@ import { useTypedInputs } from './useTypedInputs';
  * with the days on feed. `offerWeightLb` is set when the screen is opened from an offer.
  */
 export function useBreakEvenForm({ fields, signals, offerWeightLb }) {
-  const settings = useSettings();
+  const savedDaysOnFeed = useSetting('daysOnFeed');
   const today = useToday();
   const isFromOffer = Boolean(offerWeightLb);
   const typedInputs = useTypedInputs({
     fields,
     schema: BREAK_EVEN_SCHEMA,
-    savedValues: getSavedBreakEvenValues(settings, isFromOffer),
-    getSettingsChanges: (typedValues) => getBreakEvenSettingsChanges(typedValues, settings, isFromOffer),
+    getSavedValues: (settings) => getSavedBreakEvenValues(settings, isFromOffer),
+    getSettingsChanges: (typedValues, settings) =>
+      getBreakEvenSettingsChanges(typedValues, settings, isFromOffer),
   });
 
   const { typedValues } = typedInputs;
   const feedingPrefills = getFeedingPrefills({
     typedValues,
-    savedDaysOnFeed: settings.daysOnFeed,
+    savedDaysOnFeed,
     offerWeightLb,
   });
   const daysOnFeed = [typedValues.daysOnFeed, feedingPrefills.daysOnFeed?.value].find(isValidDaysOnFeed);

@@ -44,6 +44,8 @@ export function createHerdFiles(dependencies) {
       runInBackground(() => files.deleteTemporaryFiles(clock.now() - DAY_MS));
     }
     const { herd, isMissing } = herdStore.getSnapshot();
+    // A missing store can be restored only from its last snapshot, which those of a new herd would replace.
+    if (isMissing) runInBackground(snapshots.retainNewestSnapshot);
     if (!herd || isMissing || isMaintenanceQueued) return;
     isMaintenanceQueued = true;
     runInBackground(() => {

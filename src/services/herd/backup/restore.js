@@ -13,15 +13,7 @@ function areBytesEqual(first, second) {
  * The herd and the settings are separate stores. A restore journals its settings under a `restoreId`, and
  * commits that id with the herd, so the herd's commit decides for both.
  */
-export function createRestore({
-  storage,
-  photos,
-  createId,
-  herdStore,
-  settingsStore,
-  snapshots,
-  runOperation,
-}) {
+export function createRestore({ storage, photos, createId, herdStore, settingsStore, snapshots }) {
   /** Applies the journaled settings if their herd was committed, and discards them if it was not. */
   async function resolvePendingSettings() {
     const json = await storage.getItem(PENDING_SETTINGS_KEY);
@@ -65,11 +57,6 @@ export function createRestore({
       throw new UserFacingError(SETTINGS_PENDING_MESSAGE, { cause: error });
     }
   }
-
-  // A missing store can be restored only from its last snapshot, which those of a new herd would replace.
-  herdStore.subscribe(() => {
-    if (herdStore.getSnapshot().isMissing) runOperation(snapshots.retainNewestSnapshot).catch(() => {});
-  });
 
   return { restoreBackup, resolvePendingSettings };
 }
