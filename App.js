@@ -4,7 +4,7 @@ import ErrorBoundary from './src/components/ErrorBoundary';
 import StartupGate from './src/components/StartupGate';
 import QueryProvider from './src/hooks/QueryProvider';
 import { ServicesContext } from './src/hooks/useServices';
-import RootNavigator from './src/navigation/RootNavigator';
+import TabNavigator from './src/navigation/TabNavigator';
 
 export default function App({ services }) {
   return (
@@ -14,7 +14,7 @@ export default function App({ services }) {
         <QueryProvider>
           <StartupGate>
             <ErrorBoundary resetLabel="Back to Markets">
-              <RootNavigator />
+              <TabNavigator />
             </ErrorBoundary>
           </StartupGate>
         </QueryProvider>

@@ -62,9 +62,9 @@ export function createStatusQuestion(code) {
 /** Returns the questions to show. An answered one keeps its position, so that the answer can be changed. */
 export function mergeQuestions(shownQuestions, openQuestions, answers) {
   const openKeys = new Set(openQuestions.map(({ key }) => key));
-  const keptQuestions = shownQuestions.filter(({ key }) => answers[key] || openKeys.has(key));
+  const remainingQuestions = shownQuestions.filter(({ key }) => answers[key] || openKeys.has(key));
   const questionsByKey = new Map(
-    [...keptQuestions, ...openQuestions].map((question) => [question.key, question]),
+    [...remainingQuestions, ...openQuestions].map((question) => [question.key, question]),
   );
   return [...questionsByKey.values()].slice(0, MAX_QUESTION_COUNT);
 }

@@ -7,7 +7,7 @@ import { formatPriceRange } from '../../../domain/auctions/auctionLabels';
 import { calculatePricePerHead } from '../../../domain/auctions/weightBuckets';
 import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
 
-function LotRow({ lot }) {
+function AuctionLot({ lot }) {
   const perHeadUsd = calculatePricePerHead(lot.avgPrice, lot.avgWeightLb);
   const range = lot.priceLow === lot.priceHigh ? '' : `range ${formatPriceRange(lot, 2)}`;
   return (
@@ -33,7 +33,7 @@ export default function BucketLots({ lots, onOpenHistory }) {
   return (
     <View style={styles.container}>
       {lots.map((lot, index) => (
-        <LotRow key={index} lot={lot} />
+        <AuctionLot key={index} lot={lot} />
       ))}
       <Button label="Price history" icon="trending-up" variant="outline" onPress={onOpenHistory} />
     </View>

@@ -25,14 +25,14 @@ function parseFileName(fileName) {
 function listExpiredSnapshots(snapshots) {
   const dailySnapshots = snapshots.filter(isDaily);
   const dates = dailySnapshots.map(({ time }) => toDateString(time));
-  const keptSnapshots = [
+  const unexpiredSnapshots = [
     ...dailySnapshots
       .filter((_, index) => dates.indexOf(dates[index]) === index)
       .slice(0, DAILY_SNAPSHOT_COUNT),
     ...snapshots.filter((snapshot) => !isDaily(snapshot)).slice(0, OPERATION_SNAPSHOT_COUNT),
     ...snapshots.filter(({ isRetained }) => isRetained).slice(0, RETAINED_SNAPSHOT_COUNT),
   ];
-  return snapshots.filter((snapshot) => !keptSnapshots.includes(snapshot));
+  return snapshots.filter((snapshot) => !unexpiredSnapshots.includes(snapshot));
 }
 
 /**

@@ -32,8 +32,8 @@ export function createSaleStore({ cache, clock }) {
       await cache.writeEntry(getDetailKey(sale.id), { lots, comments });
       await cache.writeEntry(getHistoryKey(auctionId), sales);
 
-      const keptIds = new Set(sales.map(({ id }) => id));
-      const expiredSales = [sale, ...storedSales].filter(({ id }) => !keptIds.has(id));
+      const retainedIds = new Set(sales.map(({ id }) => id));
+      const expiredSales = [sale, ...storedSales].filter(({ id }) => !retainedIds.has(id));
       if (expiredSales.length > 0) await cache.removeEntries(expiredSales.map(({ id }) => getDetailKey(id)));
       lastSavedSale.setValue(sale);
       return sale;

@@ -15,7 +15,7 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.page, border: colors.track },
 };
 
-export default function RootNavigator() {
+export default function TabNavigator() {
   const insets = useSafeAreaInsets();
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
