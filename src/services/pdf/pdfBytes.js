@@ -4,8 +4,10 @@ import { parsePdfValue } from './pdfSyntax';
 
 // The longest weekly summary decodes to less than 1 MB.
 const MAX_DECODED_BYTES = 8 * 1024 * 1024;
-// Deflate expands about 1,000 times at most, so one chunk cannot run far past the limit.
-const INFLATE_CHUNK_BYTES = 512;
+// Deflate expands about 1,000 times at most, which bounds how far one chunk can run past the limit.
+// Each chunk has a fixed cost, so small ones serve only a read that stops early.
+const STREAM_CHUNK_BYTES = 8192;
+const PREFIX_CHUNK_BYTES = 512;
 const INITIAL_WINDOW_BYTES = 512;
 const OBJECT_HEADER_PATTERN = /^\s*(\d+) \d+ obj/;
 const OBJECT_END_PATTERN = /endobj|stream\r?\n/;
@@ -71,8 +73,9 @@ export function createByteReader(bytes) {
     });
     let offset = streamOffset;
     return function readPrefix(minLength = Infinity) {
+      const chunkBytes = minLength === Infinity ? STREAM_CHUNK_BYTES : PREFIX_CHUNK_BYTES;
       while (offset < endOffset && text.length < minLength) {
-        const chunk = bytes.subarray(offset, Math.min(offset + INFLATE_CHUNK_BYTES, endOffset));
+        const chunk = bytes.subarray(offset, Math.min(offset + chunkBytes, endOffset));
         offset += chunk.length;
         inflater.push(chunk, offset === endOffset);
       }
