@@ -8,8 +8,6 @@ import { buildChartLayout, buildLinePath, hasValue } from './chartLayout';
 import ChartLegend, { DASH_PATTERN } from './ChartLegend';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
-const INITIAL_WIDTH = 300;
-
 function SeriesLine({ series, layout, markedX }) {
   const { points, color, isDashed, isStepped, hasMarkers } = series;
   const { xScale, yScale } = layout;
@@ -80,7 +78,7 @@ export default function LineChart({
   highlightX = null,
   height = 190,
 }) {
-  const [width, handleLayout] = useMeasuredWidth(INITIAL_WIDTH);
+  const [width, handleLayout] = useMeasuredWidth();
   if (!series.some((item) => item.points.some(hasValue))) return null;
   const layout = buildChartLayout({
     series,

@@ -1,6 +1,7 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { countDaysBetween, toTime } from '../../utils/dates';
 import { formatCount } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 import { SEX_LABELS } from './records';
 
 /** "12 days" under two months, "19 mo" under two years, then "8 yr". */
@@ -10,11 +11,6 @@ export function formatAge(birthDate, date) {
   if (monthCount >= 2) return `${monthCount} mo`;
   const dayCount = countDaysBetween(birthDate, date);
   return dayCount > 0 ? formatCount(dayCount, 'day') : 'newborn';
-}
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** "Angus cow · 8 yr". The age of a sold or dead animal stops on that date. */

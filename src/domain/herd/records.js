@@ -36,6 +36,8 @@ export function toOptions(labels) {
   return Object.entries(labels).map(([value, label]) => ({ value, label }));
 }
 
+export const SEX_OPTIONS = toOptions(SEX_LABELS);
+
 export function createHerd(animals) {
   return new Map(animals.map((animal) => [animal.id, animal]));
 }

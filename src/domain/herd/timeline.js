@@ -1,6 +1,7 @@
 import { descending } from 'd3-array';
 import { formatDate } from '../../utils/formatDates';
-import { describeDose, joinDetails } from './animalText';
+import { joinDetails } from '../../utils/formatText';
+import { describeDose } from './animalText';
 import { CALF_SEX_LABELS, EASE_LABELS, isActive } from './records';
 import {
   getLabelledClearDate,

@@ -9,6 +9,7 @@ import { getCounty } from '../../domain/range/counties';
 import { useServices } from '../../hooks/useServices';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import { formatNumber } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 import RefreshDataRow from './RefreshDataRow';
 
 const UNIT_OPTIONS = [
@@ -21,7 +22,7 @@ function describeRanch({ ranchLat, ranchLon, county }) {
     county && `${getCounty(county).name} County`,
     ranchLat !== null && `${formatNumber(ranchLat, 4)}, ${formatNumber(ranchLon, 4)}`,
   ];
-  return parts.filter(Boolean).join(' · ') || 'Set its location for weather and range';
+  return joinDetails(parts) || 'Set its location for weather and range';
 }
 
 function describeBarns({ extraAuctions }) {

@@ -2,13 +2,12 @@ import { useFormikContext } from 'formik';
 import { useMemo } from 'react';
 import { ChipField, DateField, SelectField, TextField } from '../../../components/forms/fields';
 import { createAnimalEntries } from '../../../domain/herd/animalSearch';
-import { joinDetails } from '../../../domain/herd/animalText';
-import { isActive, isFemale, SEX_LABELS, STATUS_LABELS, toOptions } from '../../../domain/herd/records';
+import { isActive, isFemale, SEX_OPTIONS, STATUS_LABELS } from '../../../domain/herd/records';
 import { listBreeds } from '../../../domain/herd/suggestions';
 import { useToday } from '../../../hooks/useClock';
+import { joinDetails } from '../../../utils/formatText';
 import SuggestionChips from '../SuggestionChips';
 
-const SEX_OPTIONS = toOptions(SEX_LABELS);
 const NO_DAM_OPTION = { value: null, label: 'Not recorded' };
 
 /** Sold and dead females are included, since a calf outlives its dam's time in the herd. */

@@ -1,6 +1,6 @@
 import Notice from '../../../components/Notice';
-import { joinDetails } from '../../../domain/herd/animalText';
 import { formatCount, formatNumber } from '../../../utils/formatNumbers';
+import { joinDetails } from '../../../utils/formatText';
 import SummaryHero from './SummaryHero';
 
 const MAX_LISTED_LINK_COUNT = 6;

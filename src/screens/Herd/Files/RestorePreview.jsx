@@ -11,6 +11,7 @@ import {
   listAnimalsChangedSince,
 } from '../../../domain/herd/backup/backupStatus';
 import { formatCount, formatNumber } from '../../../utils/formatNumbers';
+import { joinDetails } from '../../../utils/formatText';
 import { formatTimestamp } from './formatTimestamp';
 import SummaryHero from './SummaryHero';
 import TaskFooter from './TaskFooter';
@@ -58,7 +59,7 @@ export default function RestorePreview({ backup, herd }) {
   return (
     <Screen footer={footer}>
       <SummaryHero
-        overline={[candidate.kind, candidate.settings.ranchName].filter(Boolean).join(' · ')}
+        overline={joinDetails([candidate.kind, candidate.settings.ranchName])}
         value={formatCount(candidate.counts.animalCount, 'animal')}
         detail={`Made ${formatTimestamp(candidate.createdAt)}`}
       />

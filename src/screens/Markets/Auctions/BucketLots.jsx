@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '../../../constants/theme';
 import { formatPriceRange } from '../../../domain/auctions/auctionLabels';
 import { calculatePricePerHead } from '../../../domain/auctions/weightBuckets';
 import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
+import { joinDetails } from '../../../utils/formatText';
 
 function AuctionLot({ lot }) {
   const perHeadUsd = calculatePricePerHead(lot.avgPrice, lot.avgWeightLb);
@@ -21,9 +22,9 @@ function AuctionLot({ lot }) {
         </AppText>
       </Row>
       <AppText variant="caption" color={colors.text}>
-        {[`${formatUsd(lot.avgPrice)}/cwt`, range].filter(Boolean).join(' · ')}
+        {joinDetails([`${formatUsd(lot.avgPrice)}/cwt`, range])}
       </AppText>
-      <AppText variant="caption">{[lot.grade, lot.note].filter(Boolean).join(' · ')}</AppText>
+      <AppText variant="caption">{joinDetails([lot.grade, lot.note])}</AppText>
     </View>
   );
 }

@@ -15,7 +15,6 @@ import {
 import { isThinBucket } from '../../../domain/auctions/weightBuckets';
 import { formatNumber, formatUsd } from '../../../utils/formatNumbers';
 
-const INITIAL_WIDTH = 300;
 const HEIGHT = 170;
 const MARGIN = { top: 26, right: 38, bottom: 32 };
 const Y_TICK_COUNT = 4;
@@ -84,7 +83,7 @@ function describeBuckets(buckets) {
 
 /** `buckets` are of one class and category, lightest first. */
 export default function PriceByWeightChart({ buckets }) {
-  const [width, handleLayout] = useMeasuredWidth(INITIAL_WIDTH);
+  const [width, handleLayout] = useMeasuredWidth();
   const layout = buildLayout(buckets, width);
 
   function findSelection(touchX) {

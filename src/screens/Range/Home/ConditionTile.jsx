@@ -8,6 +8,7 @@ import { RANGE_METRICS } from '../../../constants/rangeMetrics';
 import { spacing, tones } from '../../../constants/theme';
 import { summarizeCondition } from '../../../domain/range/conditionSummaries';
 import { useToday } from '../../../hooks/useClock';
+import { joinDetails } from '../../../utils/formatText';
 
 /** One condition at a glance, or the reason why it has no measurement. */
 export default function ConditionTile({ condition, onPress }) {
@@ -37,9 +38,7 @@ export default function ConditionTile({ condition, onPress }) {
       )}
       <View style={styles.footer}>
         {summary.trend ? <Sparkline values={summary.trend} color={color} /> : null}
-        <AppText variant="caption">
-          {[condition.source, summary.dateText].filter(Boolean).join(' · ')}
-        </AppText>
+        <AppText variant="caption">{joinDetails([condition.source, summary.dateText])}</AppText>
       </View>
     </Card>
   );

@@ -1,11 +1,10 @@
 import ChipSelector from '../../../../components/forms/ChipSelector';
 import FieldLayout from '../../../../components/forms/FieldLayout';
 import Notice from '../../../../components/Notice';
-import { SEX_LABELS, toOptions } from '../../../../domain/herd/records';
+import { SEX_OPTIONS } from '../../../../domain/herd/records';
 import TagMatch from '../TagMatch';
 import TagSuggestions from '../TagSuggestions';
 
-const SEX_OPTIONS = toOptions(SEX_LABELS);
 const CALF_OPTIONS = SEX_OPTIONS.filter(({ value }) => value !== 'cow');
 const CASTRATION_OPTIONS = [
   { value: true, label: 'Becomes a steer' },

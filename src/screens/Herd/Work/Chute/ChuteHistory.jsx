@@ -4,7 +4,8 @@ import ListCard from '../../../../components/ListCard';
 import ListRow from '../../../../components/ListRow';
 import Notice from '../../../../components/Notice';
 import Row from '../../../../components/Row';
-import { describeAnimal, joinDetails } from '../../../../domain/herd/animalText';
+import { describeAnimal } from '../../../../domain/herd/animalText';
+import { joinDetails } from '../../../../utils/formatText';
 
 function ReceiptRow({ receipt, animal, today, onUndo }) {
   const tag = animal?.tag ?? 'Deleted animal';

@@ -4,11 +4,11 @@ import EmptyState from '../../../../components/EmptyState';
 import ListRow from '../../../../components/ListRow';
 import ScreenFrame from '../../../../components/ScreenFrame';
 import { spacing } from '../../../../constants/theme';
-import { joinDetails } from '../../../../domain/herd/animalText';
 import { describeSexCounts } from '../../../../domain/herd/work/loads';
 import { useLoads } from '../../../../hooks/herd/useLoads';
 import { formatDate } from '../../../../utils/formatDates';
 import { formatNumber } from '../../../../utils/formatNumbers';
+import { joinDetails } from '../../../../utils/formatText';
 
 export default function LoadListScreen({ navigation }) {
   const loads = useLoads();

@@ -1,4 +1,5 @@
-import { describeDose, joinDetails } from '../../../../domain/herd/animalText';
+import { describeDose } from '../../../../domain/herd/animalText';
+import { joinDetails } from '../../../../utils/formatText';
 
 /** "2 mL SC · 21-day meat withdrawal · lot 4471" */
 export function describeProduct(product) {
