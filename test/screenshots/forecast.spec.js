@@ -22,8 +22,8 @@ test('no feed', async ({ page }) => {
 });
 
 const STATES = {
-  loading: { scenario: { all: 'slow' }, expectedText: 'This week in numbers' },
-  empty: { scenario: { offline: '' }, expectedText: 'Nothing saved yet' },
+  loading: { scenario: { seed: 'empty', all: 'slow' }, expectedText: 'This week in numbers' },
+  empty: { scenario: { seed: 'empty', offline: '' }, expectedText: 'Nothing saved yet' },
   unavailable: { scenario: { all: 'malformed' }, expectedText: 'Source unavailable' },
 };
 
